@@ -1,0 +1,38 @@
+import { Children } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import AppText from "./AppText";
+
+export const FOOTER_PADDING = 12;
+
+/** The pinned bar of at most two buttons, the main one last. `notice` is shown above them. */
+export default function ActionFooter({
+  caption,
+  notice,
+  stacked = false,
+  className = "",
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className={`gap-2.5 border-t border-divider bg-background px-5 pt-3 ${className}`}
+      style={{ paddingBottom: Math.max(insets.bottom, FOOTER_PADDING) }}
+    >
+      {notice}
+      {Boolean(caption) && (
+        <AppText variant="detail" color="foregroundMuted" className="text-center">
+          {caption}
+        </AppText>
+      )}
+      <View className={stacked ? "gap-2.5" : "flex-row items-center gap-2.5"}>
+        {Children.toArray(children).map((button) => (
+          <View key={button.key} className={stacked ? "" : "flex-1"}>
+            {button}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

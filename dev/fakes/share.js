@@ -1,0 +1,9 @@
+export function createShareFake() {
+  const sharedMessages = [];
+  return {
+    sharedMessages,
+    async shareText(message) {
+      sharedMessages.push(message);
+    },
+  };
+}
