@@ -21,6 +21,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), primary_key=True),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "account_session_id",
+            sa.Uuid(),
+            sa.ForeignKey("sessions.id", ondelete="SET NULL"),
+            index=True,
+        ),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("token_hash", sa.Text(), nullable=False, unique=True),
         sa.Column("paired_at", sa.DateTime(timezone=True), nullable=False),

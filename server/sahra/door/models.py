@@ -34,6 +34,10 @@ class DoorDevice(PinFailureCounter, Base):
     venue_id: Mapped[UUID]
     # The manager who paired the device.
     profile_id: Mapped[UUID]
+    # The manager's session on this device at the time of pairing.
+    account_session_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("sessions.id", ondelete="SET NULL"), index=True
+    )
     name: Mapped[str]
     token_hash: Mapped[str] = mapped_column(unique=True)
     paired_at: Mapped[datetime]

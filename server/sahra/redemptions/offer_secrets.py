@@ -1,0 +1,40 @@
+import secrets
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sahra.offers.models import Offer
+from sahra.offers.queries import is_offer_available
+from sahra.redemptions.errors import OfferUnavailableError
+from sahra.redemptions.models import OfferSecret
+from sahra.venues.models import Venue, VenueStatus
+
+SECRET_BYTE_COUNT = 32
+
+
+async def issue_offer_secret(
+    session: AsyncSession, *, offer_id: UUID, profile_id: UUID
+) -> OfferSecret:
+    """Return the guest's secret for the offer, creating it on the first call."""
+    is_listed = exists().where(
+        Offer.id == offer_id,
+        is_offer_available(),
+        Venue.id == Offer.venue_id,
+        Venue.status == VenueStatus.ACTIVE,
+    )
+    if not await session.scalar(select(is_listed)):
+        raise OfferUnavailableError(f"offer_id={offer_id} is unknown or not listed")
+
+    await session.execute(
+        insert(OfferSecret)
+        .values(
+            offer_id=offer_id, profile_id=profile_id, secret=secrets.token_bytes(SECRET_BYTE_COUNT)
+        )
+        .on_conflict_do_nothing()
+    )
+    offer_secrets = await session.scalars(
+        select(OfferSecret).filter_by(offer_id=offer_id, profile_id=profile_id)
+    )
+    return offer_secrets.one()
