@@ -24,6 +24,11 @@ export function toServerTime(deviceTime) {
   return deviceTime + (useClockStore.getState().offsetMs ?? 0);
 }
 
+/** Converts a server timestamp for APIs that follow the device's clock, such as alarms. */
+export function toDeviceTime(serverTime) {
+  return serverTime - (useClockStore.getState().offsetMs ?? 0);
+}
+
 /** Returns the server's current time in epoch milliseconds. */
 export function getNow() {
   return toServerTime(Date.now());
