@@ -1,0 +1,22 @@
+import { registerApp } from "../components/root/registerApp";
+import { brightnessAdapter } from "./preview/brightness";
+import { configAdapter } from "./preview/config";
+import { dateTimePickerAdapter } from "./preview/dateTimePicker";
+import { imagePickerAdapter } from "./preview/imagePicker";
+import { locationAdapter } from "./preview/location";
+import { mapAdapter } from "./preview/map";
+import { notificationsAdapter } from "./preview/notifications";
+import { secureStoreAdapter } from "./preview/secureStore";
+import { shareAdapter } from "./preview/share";
+
+registerApp({
+  brightness: brightnessAdapter,
+  config: configAdapter,
+  dateTimePicker: dateTimePickerAdapter,
+  imagePicker: imagePickerAdapter,
+  location: locationAdapter,
+  map: mapAdapter,
+  notifications: notificationsAdapter,
+  secureStore: secureStoreAdapter,
+  share: shareAdapter,
+});
