@@ -57,6 +57,8 @@ module.exports = defineConfig([
   {
     files: [...TEST_FILES, "dev/testing/**", "dev/fakes/**", "__mocks__/**"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    // fast-check documents its default export as the namespace of all its functions.
+    rules: { "import/no-named-as-default-member": "off" },
   },
   {
     files: ["*.config.js", "dev/*.config.js", "scripts/**", "e2e/**"],

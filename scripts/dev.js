@@ -6,7 +6,9 @@ const { lanNetworkSync } = require("lan-network");
 
 const REPOSITORY_ROOT = path.resolve(__dirname, "..");
 const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, "server");
-const { API_PORT = "8000", METRO_PORT = "8081", PREVIEW_PORT = "8082" } = process.env;
+const API_PORT = process.env.API_PORT ?? "8000";
+const METRO_PORT = process.env.METRO_PORT ?? "8081";
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? "8082";
 
 if (!fs.existsSync(path.join(SERVER_DIRECTORY, ".venv/bin/python"))) {
   console.error(

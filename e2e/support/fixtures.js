@@ -37,13 +37,13 @@ export const test = base.extend({
   api: async ({ apiServer, now, isSeeded }, use, testInfo) => {
     const api = createApiClient(apiServer.url);
     await api.request("POST", "/dev/reset", { body: { now, seed: isSeeded } });
-    await use(api);
+    await use({ ...api, databaseUrl: apiServer.databaseUrl });
     await testInfo.attach("API output", { body: apiServer.takeOutput() });
   },
 
   /** queryDatabase(sql, values) returns the rows. */
-  queryDatabase: async ({ apiServer, api }, use) => {
-    const client = new Client({ connectionString: apiServer.databaseUrl });
+  queryDatabase: async ({ api }, use) => {
+    const client = new Client({ connectionString: api.databaseUrl });
     await client.connect();
     await use(async (sql, values) => (await client.query(sql, values)).rows);
     await client.end();

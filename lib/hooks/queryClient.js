@@ -4,6 +4,7 @@ import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query"
 
 import { DAY_MS } from "../domain/dubaiTime";
 import { useAccountStore } from "../session/account";
+import { useDoorStore } from "../session/door";
 import { isAppActive, subscribeToAppState } from "./appState";
 import { subscribeToConnectivity } from "./network";
 
@@ -52,7 +53,7 @@ const accountPersister = createPersister({
   prefix: "sahra.accountQuery",
   maxAge: 31 * DAY_MS,
   // A response that arrives after sign-out must not be stored.
-  canWrite: () => useAccountStore.getState().token !== null,
+  canWrite: () => Boolean(useAccountStore.getState().token || useDoorStore.getState().doorToken),
 });
 
 /** Query options that keep public data on the device for offline use. */
