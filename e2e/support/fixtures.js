@@ -1,7 +1,7 @@
 import { test as base, expect } from "@playwright/test";
-import { Client } from "pg";
 
 import { createApiClient } from "./api";
+import { connectToDatabase } from "./database";
 import { launchApp, recordPageErrors } from "./device";
 import { startApiServer, startPreviewServer } from "./servers";
 
@@ -43,8 +43,7 @@ export const test = base.extend({
 
   /** queryDatabase(sql, values) returns the rows. */
   queryDatabase: async ({ api }, use) => {
-    const client = new Client({ connectionString: api.databaseUrl });
-    await client.connect();
+    const client = await connectToDatabase(api.databaseUrl);
     await use(async (sql, values) => (await client.query(sql, values)).rows);
     await client.end();
   },
