@@ -27,20 +27,12 @@ class PlanStatus(StrEnum):
 class Plan(Base):
     __tablename__ = "plans"
     __table_args__ = (
-        CheckConstraint(
-            f"char_length(title) BETWEEN 1 AND {MAX_TITLE_LENGTH}", name="title"
-        ),
-        CheckConstraint(
-            f"char_length(share_token) = {SHARE_TOKEN_LENGTH}", name="share_token"
-        ),
+        CheckConstraint(f"char_length(title) BETWEEN 1 AND {MAX_TITLE_LENGTH}", name="title"),
+        CheckConstraint(f"char_length(share_token) = {SHARE_TOKEN_LENGTH}", name="share_token"),
         CheckConstraint("status IN ('open', 'closed')", name="status"),
-        CheckConstraint(
-            "(status = 'closed') = (closed_at IS NOT NULL)", name="closed_at"
-        ),
+        CheckConstraint("(status = 'closed') = (closed_at IS NOT NULL)", name="closed_at"),
         CheckConstraint("winner_event_id IS NULL OR status = 'closed'", name="winner"),
-        CheckConstraint(
-            "booking_id IS NULL OR winner_event_id IS NOT NULL", name="booking"
-        ),
+        CheckConstraint("booking_id IS NULL OR winner_event_id IS NOT NULL", name="booking"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -48,9 +40,7 @@ class Plan(Base):
     title: Mapped[str]
     share_token: Mapped[str] = mapped_column(unique=True)
     status: Mapped[PlanStatus]
-    winner_event_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("events.id"), index=True
-    )
+    winner_event_id: Mapped[UUID | None] = mapped_column(ForeignKey("events.id"), index=True)
     booking_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("bookings.id", ondelete="SET NULL"), index=True
     )
@@ -81,9 +71,7 @@ class PlanMember(Base):
     plan_id: Mapped[UUID] = mapped_column(
         ForeignKey("plans.id", ondelete="CASCADE"), primary_key=True
     )
-    profile_id: Mapped[UUID] = mapped_column(
-        ForeignKey("profiles.id"), primary_key=True
-    )
+    profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"), primary_key=True)
     joined_at: Mapped[datetime]
 
 
