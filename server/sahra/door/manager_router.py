@@ -21,11 +21,6 @@ from sahra.venues.access import ManagedVenue
 router = APIRouter(prefix="/venues/{venue_id}")
 
 
-@router.get("/door-pin")
-async def read_door_pin(venue: ManagedVenue) -> DoorPinResponse:
-    return DoorPinResponse(is_set=venue.door_pin_hash is not None, updated_at=venue.pin_updated_at)
-
-
 @router.put("/door-pin")
 async def update_door_pin(
     body: DoorPinUpdate,
@@ -44,7 +39,7 @@ async def update_door_pin(
         current_pin=body.current_pin,
         now=now,
     )
-    return DoorPinResponse(is_set=True, updated_at=now)
+    return DoorPinResponse(pin_updated_at=now)
 
 
 @router.get("/door-devices")
@@ -62,9 +57,7 @@ async def create_door_device(
     session: DatabaseSession,
     now: Now,
 ) -> PairingResponse:
-    return await pair_device(
-        session, venue_id=venue.id, account=account, name=body.name, now=now
-    )
+    return await pair_device(session, venue_id=venue.id, account=account, name=body.name, now=now)
 
 
 @router.delete("/door-devices/{device_id}", status_code=204)

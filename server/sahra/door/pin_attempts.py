@@ -37,7 +37,9 @@ async def verify_pin(
         return
 
     counter.failure_count += 1
-    log_message = f"wrong PIN for venue_id={counter.venue_id}; failure_count={counter.failure_count}"
+    log_message = (
+        f"wrong PIN for venue_id={counter.venue_id}; failure_count={counter.failure_count}"
+    )
 
     if isinstance(counter, DoorDevice) and counter.failure_count >= MAX_DEVICE_FAILURE_COUNT:
         await session.delete(counter)

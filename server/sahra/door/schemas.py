@@ -21,8 +21,7 @@ class DoorPinUpdate(ApiModel):
 
 
 class DoorPinResponse(ApiModel):
-    is_set: bool
-    updated_at: datetime | None
+    pin_updated_at: datetime
 
 
 class PairingRequest(ApiModel):

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sahra.accounts.second_factor import clear_mfa_mark
+from sahra.accounts.second_factor import clear_mfa_mark, clear_mfa_mark_by_token
 from sahra.core.pubsub import Publication, publish
 from sahra.core.settings import Settings
 from sahra.door.errors import DeviceNotPairedError
@@ -25,12 +25,12 @@ async def open_door_session(
     *,
     device_token: str,
     pin: str,
-    account_session_id: UUID | None,
+    account_token: str,
     now: datetime,
 ) -> str:
     """Return a new door token, which replaces the device's previous one.
 
-    account_session_id is the session that is signed in on the device now, if any.
+    account_token names the session that is signed in on the device now; it may be empty.
     """
     device, venue = await lock_device(session, device_token)
     if venue.status != VenueStatus.ACTIVE:
@@ -40,9 +40,9 @@ async def open_door_session(
     )
 
     # Staff know the PIN, so leaving door mode must not hand them the manager's access.
-    for session_id in {device.account_session_id, account_session_id}:
-        if session_id is not None:
-            await clear_mfa_mark(session, session_id=session_id)
+    await clear_mfa_mark_by_token(session, token=account_token, secret_key=settings.secret_key)
+    if device.account_session_id is not None:
+        await clear_mfa_mark(session, session_id=device.account_session_id)
 
     await session.execute(delete(DoorSession).filter_by(device_id=device.id))
     token = generate_token(DOOR_TOKEN_PREFIX)

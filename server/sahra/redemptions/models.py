@@ -45,7 +45,7 @@ class OfferSecret(Base):
 
 
 class Redemption(Base):
-    """One attempt to redeem a code. Rejected attempts are stored so that a retry gets one result."""
+    """One attempt to redeem a code. Rejections are stored too, so a retry gets the same result."""
 
     __tablename__ = "redemptions"
     __table_args__ = (

@@ -1,0 +1,121 @@
+from datetime import datetime, timedelta
+from uuid import uuid4
+
+import pytest
+
+
+@pytest.fixture
+def build_scan(guest_secret, get_code, clock):
+    """Build the queue item of a scan made now."""
+
+    def build(**fields):
+        return {
+            "id": str(uuid4()),
+            "code": get_code(guest_secret),
+            "secretId": str(guest_secret.id),
+            "scannedAt": clock.get_now().isoformat(),
+        } | fields
+
+    return build
+
+
+@pytest.fixture
+def sync(client, door):
+    async def post(*items):
+        response = await client.post(
+            "/redemptions/sync", json={"items": items}, headers=door.headers
+        )
+        assert response.status_code == 200, response.text
+        return response.json()["items"]
+
+    return post
+
+
+async def test_scan_at_2310_synced_twice_at_2340_is_confirmed_once(
+    sync, build_scan, clock, client, guest_headers
+):
+    clock.set_now(datetime.fromisoformat("2027-01-15T19:10Z"))
+    scan = build_scan()
+    clock.set_now(datetime.fromisoformat("2027-01-15T19:40Z"))
+
+    [first_result] = await sync(scan)
+    [second_result] = await sync(scan)
+
+    assert first_result == second_result
+    assert first_result["status"] == "confirmed"
+    assert first_result["redeemedAt"] == "2027-01-15T19:10:00Z"
+    assert (await client.get("/me/savings", headers=guest_headers)).json()["redemptionCount"] == 1
+
+
+async def test_scan_that_was_confirmed_live_keeps_its_result(sync, build_scan, client, door):
+    scan = build_scan()
+    attempt = {name: scan[name] for name in ("id", "code", "secretId")}
+    live_response = await client.post("/redemptions", json=attempt, headers=door.headers)
+
+    assert await sync(scan) == [live_response.json()]
+
+
+async def test_scan_is_judged_at_its_time_after_the_offer_ended(sync, build_scan, clock):
+    scan = build_scan(secretId=None)
+    clock.advance(timedelta(days=2))
+
+    [result] = await sync(scan)
+
+    assert result["status"] == "confirmed"
+
+
+async def test_oldest_scan_wins_regardless_of_upload_order(sync, build_scan, clock):
+    older_scan = build_scan()
+    clock.advance(timedelta(minutes=1))
+    newer_scan = build_scan()
+
+    results = await sync(newer_scan, older_scan)
+
+    assert {result["id"]: result["reason"] for result in results} == {
+        older_scan["id"]: None,
+        newer_scan["id"]: "limit_reached",
+    }
+
+
+async def test_duplicate_scan_is_rejected(sync, build_scan):
+    results = await sync(build_scan(), build_scan())
+
+    assert [result["reason"] for result in results] == [None, "already_used"]
+
+
+async def test_future_scan_is_judged_now(sync, build_scan, guest_secret, get_code, clock):
+    scanned_at = (clock.get_now() + timedelta(minutes=10)).isoformat()
+
+    [result] = await sync(build_scan(code=get_code(guest_secret, 60), scannedAt=scanned_at))
+
+    assert result["reason"] == "not_recognized"
+
+
+@pytest.mark.parametrize(("lag_seconds", "expected_reason"), [(2, None), (3, "not_recognized")])
+async def test_door_clock_may_trail_by_2_seconds(
+    sync, build_scan, clock, lag_seconds, expected_reason
+):
+    scan = build_scan(scannedAt=(clock.get_now() - timedelta(seconds=lag_seconds)).isoformat())
+    clock.advance(timedelta(minutes=30))
+
+    [result] = await sync(scan)
+
+    assert result["reason"] == expected_reason
+
+
+async def test_conflicting_item_does_not_block_the_others(sync, build_scan):
+    stored_scan = build_scan(code="AAAAAA")
+    await sync(stored_scan)
+
+    results = await sync(build_scan(id=stored_scan["id"]), build_scan())
+
+    assert [result["status"] for result in results] == ["rejected", "confirmed"]
+
+
+async def test_more_than_20_items_are_refused(client, door, build_scan):
+    body = {"items": [build_scan() for _ in range(21)]}
+
+    response = await client.post("/redemptions/sync", json=body, headers=door.headers)
+
+    assert response.status_code == 422
+    assert "items" in response.json()["fields"]
