@@ -37,3 +37,14 @@ export function formatOfferLimit({ maxPerGuestPerNight }) {
   const frequency = { 1: "Once", 2: "Twice" }[maxPerGuestPerNight];
   return `${frequency ?? `Up to ${maxPerGuestPerNight} times`} per guest per night.`;
 }
+
+/**
+ * Returns what the ticket shows. redemptions are tonight's, newest first; one made at or after
+ * shownSince was confirmed while the guest was showing the code.
+ * @returns {"redeemed" | "used" | "upcoming" | "valid" | "ended"}
+ */
+export function getTicketStatus({ offer, redemptions, shownSince, now }) {
+  const [lastRedemption] = redemptions;
+  if (lastRedemption && Date.parse(lastRedemption.redeemedAt) >= shownSince) return "redeemed";
+  return redemptions.length >= offer.maxPerGuestPerNight ? "used" : getOfferPhase(offer, now);
+}

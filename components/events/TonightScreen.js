@@ -1,0 +1,97 @@
+import { router } from "expo-router";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { formatDate, getNight, getTimeZoneLabel } from "../../lib/domain/dubaiTime";
+import { buildSlotRows } from "../../lib/domain/listingRows";
+import { formatNightTitle } from "../../lib/domain/listings";
+import { useListingFilterStore } from "../../lib/hooks/listingFilters";
+import { useFilteredListings, useSlotPrefetch } from "../../lib/hooks/listings";
+import AppText from "../ui/AppText";
+import IconButton from "../ui/IconButton";
+import Screen from "../ui/Screen";
+import EmptyListings from "./EmptyListings";
+import ListingFilters from "./ListingFilters";
+import ListingResults from "./ListingResults";
+import NightPickerSheet from "./NightPickerSheet";
+
+function TonightHeader({ now, onOpenCalendar }) {
+  return (
+    <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
+      <View className="flex-1">
+        <AppText variant="caption" color="foregroundMuted">
+          {formatDate(getNight(now), "D MMMM")} · {getTimeZoneLabel(now) ?? "Dubai"}
+        </AppText>
+        <AppText role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatNightTitle(now)}
+        </AppText>
+      </View>
+      <IconButton icon="calendar-outline" label="Pick a night" onPress={onOpenCalendar} />
+    </View>
+  );
+}
+
+function EmptySlot({ slot, kinds, onOpenCalendar }) {
+  const { selectSlot, clearKinds } = useListingFilterStore();
+  const weekendAction = { actionLabel: "See the weekend", onAction: () => selectSlot("weekend") };
+  const isBrunchOnly = kinds.length === 1 && kinds[0] === "brunch";
+
+  function getSuggestion() {
+    if (isBrunchOnly && slot !== "weekend") {
+      return { message: "Brunches are mostly a weekend thing.", ...weekendAction };
+    }
+    if (kinds.length > 0) {
+      const message = "There may be more under the other kinds of night.";
+      return { message, actionLabel: "Show every kind", onAction: clearKinds };
+    }
+    if (slot === "live") {
+      const message = "Nothing is on at this moment.";
+      return { message, actionLabel: "See tonight", onAction: () => selectSlot("tonight") };
+    }
+    const message = "Venues add nights all week.";
+    if (slot === "tonight") return { message, ...weekendAction };
+    return { message, actionLabel: "Pick another night", onAction: onOpenCalendar };
+  }
+
+  return <EmptyListings kinds={kinds} {...getSuggestion()} />;
+}
+
+export default function TonightScreen() {
+  const { listings, query, now, slot, kinds } = useFilteredListings();
+  const selectSlot = useListingFilterStore((state) => state.selectSlot);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const rows = useMemo(() => buildSlotRows(listings, slot, now), [listings, slot, now]);
+  useSlotPrefetch("weekend");
+
+  const openCalendar = () => setIsCalendarOpen(true);
+
+  function openNight(night) {
+    setIsCalendarOpen(false);
+    if (night === getNight(now)) {
+      selectSlot("tonight");
+    } else {
+      router.push(`/event/night/${night}`);
+    }
+  }
+
+  return (
+    <Screen>
+      <TonightHeader now={now} onOpenCalendar={openCalendar} />
+      <ListingFilters />
+      <ListingResults
+        query={query}
+        rows={rows}
+        now={now}
+        filterKey={[slot, ...kinds].join()}
+        hasRail={slot === "tonight"}
+        onSeeAllLive={() => selectSlot("live")}
+        emptyState={<EmptySlot slot={slot} kinds={kinds} onOpenCalendar={openCalendar} />}
+      />
+      <NightPickerSheet
+        visible={isCalendarOpen}
+        onSelect={openNight}
+        onClose={() => setIsCalendarOpen(false)}
+      />
+    </Screen>
+  );
+}

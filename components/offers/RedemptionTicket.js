@@ -1,0 +1,20 @@
+import { View } from "react-native";
+
+import { useShadow } from "../../lib/theme/palette";
+import TicketPerforation from "../ui/TicketPerforation";
+import OfferStub from "./OfferStub";
+
+/** The offer's stub above children. It is ink on paper in both themes, as scanners require. */
+export default function RedemptionTicket({ offer, cover, now, children }) {
+  const shadow = useShadow("floating");
+
+  return (
+    <View className="rounded-corner28" style={shadow}>
+      <View className="overflow-hidden rounded-corner28 bg-paper">
+        <OfferStub offer={offer} cover={cover} now={now} />
+        <TicketPerforation />
+        {children}
+      </View>
+    </View>
+  );
+}

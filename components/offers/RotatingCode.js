@@ -1,0 +1,69 @@
+import { memo } from "react";
+import { View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import Animated, { FadeIn } from "react-native-reanimated";
+
+import { buildQrText } from "../../lib/domain/offerCode";
+import { formatCount } from "../../lib/domain/text";
+import { useRaisedBrightness } from "../../lib/hooks/brightness";
+import { useOfferCode } from "../../lib/hooks/offerCode";
+import { PALETTES } from "../../lib/theme/tokens";
+import AppText from "../ui/AppText";
+import CountdownRing from "./CountdownRing";
+
+export const QR_SIZE = 224;
+
+// The QR has 33 modules a side, and a scanner needs a blank margin of four.
+const QUIET_ZONE = Math.ceil((4 * QR_SIZE) / 33);
+const QR_FRAME_STYLE = { width: QR_SIZE, height: QR_SIZE, margin: QUIET_ZONE };
+const CODE_STYLE = { letterSpacing: 3 };
+const CODE_FADE = FadeIn.duration(120);
+
+const OfferQr = memo(function OfferQr({ text }) {
+  const { ink, paper } = PALETTES.light;
+  return <QRCode value={text} size={QR_SIZE} color={ink} backgroundColor={paper} />;
+});
+
+/** The QR, the six characters and the countdown. The screen is at full brightness meanwhile. */
+export default function RotatingCode({ offerSecret }) {
+  const { code, codeWindow, secondCount } = useOfferCode(offerSecret);
+  useRaisedBrightness();
+
+  return (
+    <View className="items-center pb-6 pt-2">
+      <View accessible role="img" aria-label="QR code for staff to scan" style={QR_FRAME_STYLE}>
+        {code && <OfferQr text={buildQrText(offerSecret.id, code)} />}
+      </View>
+      <View className="min-h-[60px] px-3">
+        {code && (
+          <Animated.View key={code} entering={CODE_FADE}>
+            <AppText
+              testID="offer-code"
+              aria-label={`Offer code ${[...code].join(" ")}`}
+              variant="numeral"
+              color="ink"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={CODE_STYLE}
+            >
+              {code}
+            </AppText>
+          </Animated.View>
+        )}
+      </View>
+      <View className="mt-3 flex-row items-center gap-3 px-5">
+        <View aria-hidden>
+          <CountdownRing key={codeWindow} secondCount={secondCount} />
+        </View>
+        <View accessible className="min-w-40 shrink">
+          <AppText variant="label" color="ink" tabular>
+            New code in {formatCount(secondCount, "second")}
+          </AppText>
+          <AppText variant="detail" color="inkMuted">
+            Screenshots won&apos;t work
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}

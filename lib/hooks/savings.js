@@ -1,0 +1,38 @@
+import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { fetchOfferRedemptions, fetchRedemptions, fetchSavings } from "../api/savings";
+import { useIsSignedIn } from "../session/account";
+import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
+import { useRealtimeFrame } from "./realtime";
+
+const flattenPages = ({ pages }) => pages.flatMap((page) => page.items);
+
+/** Returns the options of a query that is kept offline and refetched after each redemption. */
+function useRedemptionQueryOptions(queryKey) {
+  const queryClient = useQueryClient();
+  useRealtimeFrame("redemption", () => queryClient.invalidateQueries({ queryKey }));
+  return { ...ACCOUNT_OFFLINE_OPTIONS, queryKey, enabled: useIsSignedIn() };
+}
+
+export function useSavingsQuery() {
+  return useQuery({ ...useRedemptionQueryOptions(["savings", "totals"]), queryFn: fetchSavings });
+}
+
+/** data is the flat array of the pages loaded so far, newest first. */
+export function useRedemptionListQuery() {
+  return useInfiniteQuery({
+    ...useRedemptionQueryOptions(["savings", "redemptions"]),
+    queryFn: ({ pageParam }) => fetchRedemptions(pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+/** data is the guest's redemptions of the offer in the night of the response, newest first. */
+export function useOfferRedemptionsQuery(offerId) {
+  return useQuery({
+    ...useRedemptionQueryOptions(["savings", "offer", offerId]),
+    queryFn: () => fetchOfferRedemptions(offerId),
+  });
+}
