@@ -35,7 +35,10 @@ export async function startApiServer() {
       const match = outputChunks.join("").match(STARTUP_OUTPUT);
       if (match) resolve(match.groups);
     });
-    exit.then(([code]) => reject(new Error(`API exited with code ${code}:\n${takeOutput()}`)), reject);
+    exit.then(
+      ([code]) => reject(new Error(`API exited with code ${code}:\n${takeOutput()}`)),
+      reject,
+    );
   });
 
   async function stop() {
