@@ -1,16 +1,36 @@
 import { create } from "zustand";
 
-import { setAccessToken } from "../api/client";
+import { httpClient, setAccessToken } from "../api/client";
+import { getRefusalCode } from "../api/errors";
 
 const ACCOUNT_KEY = "sahra.account.v1";
-const SIGNED_OUT_ACCOUNT = { token: null, mfaRequired: false };
+const SIGNED_OUT_ACCOUNT = { token: null, mfaRequired: false, isExpired: false };
 
+/**
+ * isExpired means that the server has refused the token. The token stays set while sign-in covers
+ * the current screen, so that the screen keeps what was typed into it.
+ */
 export const useAccountStore = create(() => SIGNED_OUT_ACCOUNT);
 
 useAccountStore.subscribe(({ token }) => setAccessToken(token));
 
+httpClient.interceptors.response.use(undefined, (error) => {
+  const { token } = useAccountStore.getState();
+  // A refusal of a door token, or of a previous session's token, says nothing about this session.
+  if (error.config?.headers.Authorization === `Bearer ${token}`) {
+    const refusalCode = getRefusalCode(error);
+    if (refusalCode === "not_signed_in") useAccountStore.setState({ isExpired: true });
+    if (refusalCode === "mfa_required") useAccountStore.setState({ mfaRequired: true });
+  }
+  throw error;
+});
+
+export function isSignedIn({ token, mfaRequired }) {
+  return token !== null && !mfaRequired;
+}
+
 export function useIsSignedIn() {
-  return useAccountStore(({ token, mfaRequired }) => token !== null && !mfaRequired);
+  return useAccountStore(isSignedIn);
 }
 
 export async function restoreAccount(secureStore) {
@@ -18,9 +38,17 @@ export async function restoreAccount(secureStore) {
   if (storedAccount) useAccountStore.setState(JSON.parse(storedAccount));
 }
 
-export async function saveAccount(secureStore, account) {
-  await secureStore.setItem(ACCOUNT_KEY, JSON.stringify(account));
-  useAccountStore.setState(account);
+export async function saveAccount(secureStore, { token, mfaRequired }) {
+  await secureStore.setItem(ACCOUNT_KEY, JSON.stringify({ token, mfaRequired }));
+  useAccountStore.setState({ token, mfaRequired, isExpired: false });
+}
+
+/** Records whether the session needs the second factor. Does nothing when signed out. */
+export async function setMfaRequired(secureStore, mfaRequired) {
+  const { token } = useAccountStore.getState();
+  if (token === null) return;
+  useAccountStore.setState({ mfaRequired });
+  await secureStore.setItem(ACCOUNT_KEY, JSON.stringify({ token, mfaRequired }));
 }
 
 export async function clearAccount(secureStore) {
