@@ -1,15 +1,8 @@
 import { create } from "zustand";
 
-/** The route to open once the age gate or sign-in is passed, and how sign-in describes it. */
+/** The route to open after sign-in, and summary ({ label, event? }), which describes it there. */
 export const useDestinationStore = create(() => ({ href: null, summary: null }));
 
 export function saveDestination(href, summary = null) {
   useDestinationStore.setState({ href, summary });
-}
-
-/** Returns the saved href, or null, and clears it. */
-export function takeDestination() {
-  const { href } = useDestinationStore.getState();
-  saveDestination(null);
-  return href;
 }

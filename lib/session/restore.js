@@ -1,14 +1,26 @@
 import { restoreClock } from "../api/serverClock";
-import { restoreAccount } from "./account";
-import { restoreAge } from "./age";
+import { clearAccount, restoreAccount } from "./account";
+import { restoreAge, useAgeStore } from "./age";
 import { restoreDoorMode } from "./door";
+import { restoreVenueMode } from "./venueMode";
 
-/** Loads the state that the route guards need before the first frame. */
+/**
+ * Loads the state that the route guards need before the first frame. The iOS keychain outlives a
+ * reinstall and ageConfirmedAt does not, so without it the keychain is not read.
+ */
 export async function restoreSession(secureStore) {
+  await restoreAge();
+  if (useAgeStore.getState().ageConfirmedAt === null) return;
+
   await Promise.all([
     restoreClock(),
-    restoreAge(),
     restoreAccount(secureStore),
     restoreDoorMode(secureStore),
+    restoreVenueMode(),
   ]);
+}
+
+/** Deletes what a previous install left in the keychain. Call it before ageConfirmedAt is stored. */
+export async function clearPreviousInstall(secureStore) {
+  await clearAccount(secureStore);
 }

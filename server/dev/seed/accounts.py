@@ -14,14 +14,50 @@ LOGIN_NAMES = {
     "manager@example.com": "Rania Belmont",
     "pending@example.com": "Yusuf Tremayne",
 }
-FIRST_NAMES = (
-    "Hana Karim Sofia Tariq Lena Dev Maya Idris Priya Marco "
-    "Leila Theo Anika Samir Chloe Rohan Dalia Felix Noor Mateo"
-).split()
-LAST_NAMES = (
-    "Belcourt Odell Renwick Ansel Marwick Corrin Farrant Halloway Kestner Lindqvist "
-    "Merrow Navarre Oakhurst Pellerin Quill Rosander Sarraf Thorne Varma Westlake"
-).split()
+FIRST_NAMES = [
+    "Hana",
+    "Karim",
+    "Sofia",
+    "Tariq",
+    "Lena",
+    "Dev",
+    "Maya",
+    "Idris",
+    "Priya",
+    "Marco",
+    "Leila",
+    "Theo",
+    "Anika",
+    "Samir",
+    "Chloe",
+    "Rohan",
+    "Dalia",
+    "Felix",
+    "Noor",
+    "Mateo",
+]
+LAST_NAMES = [
+    "Belcourt",
+    "Odell",
+    "Renwick",
+    "Ansel",
+    "Marwick",
+    "Corrin",
+    "Farrant",
+    "Halloway",
+    "Kestner",
+    "Lindqvist",
+    "Merrow",
+    "Navarre",
+    "Oakhurst",
+    "Pellerin",
+    "Quill",
+    "Rosander",
+    "Sarraf",
+    "Thorne",
+    "Varma",
+    "Westlake",
+]
 GUEST_COUNT = 60
 
 

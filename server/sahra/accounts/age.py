@@ -17,7 +17,7 @@ def calculate_age(birth_date: date, today: date) -> int:
 
 
 def check_birth_date(birth_date: date, now: datetime) -> None:
-    """Raise InvalidInputError for an implausible birth_date and UnderAgeError for an age under 21."""
+    """Raise InvalidInputError for an implausible birth_date, or UnderAgeError under 21."""
     today = get_dubai_date(now)
     if birth_date > today:
         raise InvalidInputError(fields={"birthDate": "That date is in the future. Check the year."})

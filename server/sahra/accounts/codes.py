@@ -26,7 +26,13 @@ from sahra.accounts.models import CodePurpose, EmailCode
 from sahra.core.context import AppContext
 from sahra.core.email import EmailUnavailableError
 from sahra.core.hashing import compute_keyed_hash
-from sahra.core.rate_limits import RateLimit, check_rate_limit, count_attempt, format_wait, reset_rate_limit
+from sahra.core.rate_limits import (
+    RateLimit,
+    check_rate_limit,
+    count_attempt,
+    format_wait,
+    reset_rate_limit,
+)
 from sahra.core.settings import Settings
 
 CODE_LENGTH = 6

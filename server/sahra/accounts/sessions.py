@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -62,6 +63,11 @@ async def delete_session(session: AsyncSession, *, session_id: UUID) -> None:
     await session.execute(delete(AccountSession).where(AccountSession.id == session_id))
 
 
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(account: Account, secret_key: SecretStr) -> str:
     claims = {
         "sub": str(account.profile.id),
@@ -69,7 +75,7 @@ def encode_token(account: Account, secret_key: SecretStr) -> str:
         "aud": TOKEN_AUDIENCE,
         "exp": account.expires_at,
     }
-    return jwt.encode(claims, secret_key.get_secret_value(), algorithm=TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret_key), algorithm=TOKEN_ALGORITHM)
 
 
 def decode_session_id(token: str, secret_key: SecretStr) -> UUID:
@@ -78,7 +84,7 @@ def decode_session_id(token: str, secret_key: SecretStr) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            secret_key.get_secret_value(),
+            load_signing_key(secret_key),
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
             # PyJWT reads the system clock; load_account compares expires_at with the injected one.

@@ -3,7 +3,9 @@ from datetime import timedelta
 import jwt
 import pytest
 
-OTHER_SECRET_KEY = "k" * 32
+from sahra.accounts.sessions import load_signing_key
+
+OTHER_KEY = jwt.Key.load("k" * 32, "HS256")
 
 
 async def test_session_is_valid_until_30_days(client, guest_headers, clock):
@@ -47,7 +49,7 @@ async def test_sign_out_deletes_the_device(client, guest_headers, find_tables_co
 @pytest.mark.parametrize(
     "encode",
     [
-        lambda claims, _key: jwt.encode(claims, OTHER_SECRET_KEY),
+        lambda claims, _key: jwt.encode(claims, OTHER_KEY),
         lambda claims, _key: jwt.encode(claims, None, algorithm="none"),
         lambda claims, key: jwt.encode(claims | {"aud": "door"}, key),
         lambda claims, key: jwt.encode({name: claims[name] for name in ("sub", "sid", "aud")}, key),
@@ -58,7 +60,7 @@ async def test_token_with_a_live_session_id_must_be_well_formed(
     encode, client, guest, create_token, settings
 ):
     claims = jwt.decode(await create_token(guest), options={"verify_signature": False})
-    token = encode(claims, settings.secret_key.get_secret_value())
+    token = encode(claims, load_signing_key(settings.secret_key))
 
     response = await client.get("/me", headers={"Authorization": f"Bearer {token}"})
 

@@ -1,0 +1,5 @@
+import LegalDocumentScreen from "../../components/accounts/LegalDocumentScreen";
+
+export default function PrivacyRoute() {
+  return <LegalDocumentScreen name="privacy" />;
+}

@@ -1,0 +1,5 @@
+import LegalDocumentScreen from "../../components/accounts/LegalDocumentScreen";
+
+export default function TermsRoute() {
+  return <LegalDocumentScreen name="terms" />;
+}

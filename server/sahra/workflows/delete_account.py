@@ -1,0 +1,57 @@
+"""Account deletion: what happens at once, and the purge that follows."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sahra.accounts.models import Profile
+from sahra.accounts.profiles import anonymize_profile, deactivate_profile
+from sahra.accounts.sessions import Account
+from sahra.bookings import purge as bookings
+from sahra.core.context import AppContext
+from sahra.core.settings import Settings
+from sahra.door import purge as door
+from sahra.notifications import purge as notifications
+from sahra.plans import purge as plans
+from sahra.redemptions import purge as redemptions
+from sahra.venues import purge as venues
+
+# Venues can read about the cancellations first, and a job outage of three weeks still meets the
+# 30-day deadline.
+PURGE_DELAY = timedelta(days=7)
+PURGED_PACKAGES = (notifications, bookings, plans, redemptions, door, venues)
+
+
+async def delete_account(
+    session: AsyncSession, settings: Settings, *, account: Account, now: datetime
+) -> None:
+    profile_id = account.profile.id
+    await bookings.cancel_open_bookings(session, profile_id, now)
+    await plans.close_open_plans(session, profile_id, now)
+    await venues.purge_profile_data(session, profile_id)
+    await deactivate_profile(session, settings, account=account, now=now)
+
+
+async def purge_deleted_accounts(context: AppContext) -> None:
+    """Purge every profile that was deleted PURGE_DELAY ago, each in its own transaction."""
+    now = context.clock.get_now()
+    while True:
+        async with context.session_factory.begin() as session:
+            profile_id = await claim_deleted_profile(session, deleted_before=now - PURGE_DELAY)
+            if profile_id is None:
+                return
+            for package in PURGED_PACKAGES:
+                await package.purge_profile_data(session, profile_id)
+            await anonymize_profile(session, profile_id=profile_id, now=now)
+
+
+async def claim_deleted_profile(session: AsyncSession, *, deleted_before: datetime) -> UUID | None:
+    return await session.scalar(
+        select(Profile.id)
+        .where(Profile.deleted_requested_at <= deleted_before, Profile.purged_at.is_(None))
+        .order_by(Profile.deleted_requested_at)
+        .limit(1)
+        .with_for_update(skip_locked=True, key_share=True)
+    )
