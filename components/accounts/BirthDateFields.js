@@ -53,7 +53,9 @@ export default function BirthDateFields({ form, hint, onSubmit }) {
             }}
             value={field.value[partName]}
             error={partName === invalidPart ? errorMessage : undefined}
-            onChangeText={(text) => applyEdit(partName, applyDateInput(field.value, partName, text))}
+            onChangeText={(text) =>
+              applyEdit(partName, applyDateInput(field.value, partName, text))
+            }
             onKeyPress={(event) => handleKeyPress(partName, event)}
             onSubmitEditing={onSubmit}
           />

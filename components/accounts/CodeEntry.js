@@ -21,7 +21,9 @@ function CodeCell({ digit, isActive, hasError }) {
   const edge = hasError ? "border-2 border-statusNegative" : idleEdge;
 
   return (
-    <View className={`h-16 flex-1 items-center justify-center rounded-corner14 bg-container ${edge}`}>
+    <View
+      className={`h-16 flex-1 items-center justify-center rounded-corner14 bg-container ${edge}`}
+    >
       {isActive ? (
         <Caret />
       ) : (

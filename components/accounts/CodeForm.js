@@ -86,7 +86,9 @@ export default function CodeForm({ sendMutation, verifyMutation, onVerify, secon
       {isCodeSpent(error) && (
         <ActionButton label="Send a new code" onPress={resend} className="mt-2" />
       )}
-      {isTransientError(error) && <RequestFailedNotice error={error} onRetry={() => verify(code)} />}
+      {isTransientError(error) && (
+        <RequestFailedNotice error={error} onRetry={() => verify(code)} />
+      )}
       <RequestFailedNotice error={sendMutation.error} onRetry={resend} />
       <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-4">
         {renderStatus()}

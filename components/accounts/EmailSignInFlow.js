@@ -68,7 +68,11 @@ export default function EmailSignInFlow({
 
   if (step === "signUp") {
     return (
-      <SignUpStep initialDetails={signUpDetails} signInMutation={signInMutation} onSubmit={signUp} />
+      <SignUpStep
+        initialDetails={signUpDetails}
+        signInMutation={signInMutation}
+        onSubmit={signUp}
+      />
     );
   }
 

@@ -65,7 +65,7 @@ async def delete_session(session: AsyncSession, *, session_id: UUID) -> None:
 
 @cache
 def load_signing_key(secret_key: SecretStr) -> jwt.Key:
-    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.Key.from_secret(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def encode_token(account: Account, secret_key: SecretStr) -> str:
