@@ -20,6 +20,7 @@ from sahra.core.schemas import Refusal
 from sahra.core.settings import Settings
 from sahra.jobs import JOBS, schedule_jobs
 from sahra.notifications.push import PUSH_SENDER_KEY, PushSender
+from sahra.realtime.hub import Hub
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 ROUTERS = [
@@ -42,10 +43,11 @@ def create_app(
         engine, expire_on_commit=False, info={PUSH_SENDER_KEY: push_sender}
     )
     context = AppContext(settings, clock, email_sender, engine, session_factory)
+    hub = Hub(context)
 
     @asynccontextmanager
     async def run_background_tasks(_app: FastAPI) -> AsyncIterator[None]:
-        async with schedule_jobs(context, jobs):
+        async with hub.receive_publications(), schedule_jobs(context, jobs):
             yield
         await engine.dispose()
 
@@ -58,6 +60,7 @@ def create_app(
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.context = context
+    app.state.hub = hub
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)

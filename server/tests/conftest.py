@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+import structlog
 from hypothesis import HealthCheck, settings
 
 pytest_plugins = [
@@ -17,3 +18,8 @@ settings.register_profile(
     suppress_health_check=[HealthCheck.too_slow],
 )
 settings.load_profile("sahra")
+
+# The default renderer takes seconds to format a traceback.
+structlog.configure(
+    processors=[structlog.processors.format_exc_info, structlog.dev.ConsoleRenderer(colors=False)]
+)
