@@ -6,6 +6,7 @@ import { imagePickerAdapter } from "./lib/device/imagePicker";
 import { locationAdapter } from "./lib/device/location";
 import { mapAdapter } from "./lib/device/map";
 import { notificationsAdapter } from "./lib/device/notifications";
+import { scannerAdapter } from "./lib/device/scanner";
 import { secureStoreAdapter } from "./lib/device/secureStore";
 import { shareAdapter } from "./lib/device/share";
 
@@ -17,6 +18,7 @@ registerApp({
   location: locationAdapter,
   map: mapAdapter,
   notifications: notificationsAdapter,
+  scanner: scannerAdapter,
   secureStore: secureStoreAdapter,
   share: shareAdapter,
 });

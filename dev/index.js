@@ -6,6 +6,7 @@ import { imagePickerAdapter } from "./preview/imagePicker";
 import { locationAdapter } from "./preview/location";
 import { mapAdapter } from "./preview/map";
 import { notificationsAdapter } from "./preview/notifications";
+import { scannerAdapter } from "./preview/scanner";
 import { secureStoreAdapter } from "./preview/secureStore";
 import { shareAdapter } from "./preview/share";
 
@@ -17,6 +18,7 @@ registerApp({
   location: locationAdapter,
   map: mapAdapter,
   notifications: notificationsAdapter,
+  scanner: scannerAdapter,
   secureStore: secureStoreAdapter,
   share: shareAdapter,
 });

@@ -4,6 +4,7 @@ import { createImagePickerFake } from "../fakes/imagePicker";
 import { createLocationFake } from "../fakes/location";
 import { createMapFake } from "../fakes/map";
 import { createNotificationsFake } from "../fakes/notifications";
+import { createScannerFake } from "../fakes/scanner";
 import { createSecureStoreFake } from "../fakes/secureStore";
 import { createShareFake } from "../fakes/share";
 import { TEST_API_URL } from "./api";
@@ -17,6 +18,7 @@ export function createAdapterFakes(overrides) {
     location: createLocationFake(),
     map: createMapFake(),
     notifications: createNotificationsFake(),
+    scanner: createScannerFake(),
     secureStore: createSecureStoreFake(),
     share: createShareFake(),
     ...overrides,
