@@ -29,7 +29,7 @@ export default function PinPicker({ value, onChange, error }) {
   }
 
   return (
-    <View className="gap-1.5">
+    <View className="gap-2">
       <FieldLabel label={LABEL} />
       <PressableScale
         aria-label={`${LABEL}, ${formatCoordinate(value)}`}
