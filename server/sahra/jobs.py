@@ -8,6 +8,7 @@ from pathlib import Path
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from sahra import pruning
 from sahra.core.context import AppContext
 from sahra.core.jobs import Job
 
@@ -15,7 +16,7 @@ JOBS: list[Job] = [
     job
     for path in sorted(Path(__file__).parent.glob("*/jobs.py"))
     for job in getattr(import_module(f"sahra.{path.parent.name}.jobs"), "JOBS", [])
-]
+] + pruning.JOBS
 
 
 @asynccontextmanager
