@@ -82,3 +82,7 @@ class Offer(Base):
     deleted_at: Mapped[datetime | None]
     # Shared by the copies of one offer across the events of a weekly series.
     series_id: Mapped[UUID | None]
+
+    def mark_deleted(self, now: datetime) -> None:
+        self.deleted_at = self.deleted_at or now
+        self.active = False
