@@ -1,11 +1,14 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { createContext, useContext } from "react";
+import { createContext, useContext, useEffect, useState } from "react";
 
+import { getRefusalCode } from "../api/errors";
 import { deletePhoto, fetchManagedVenues, reorderPhotos, updateVenue } from "../api/venues";
 import { getPhotoId } from "../domain/photos";
 import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
 
 export const MANAGED_VENUES_KEY = ["managedVenues"];
+
+const ACCESS_REFUSAL_CODES = ["not_venue_manager", "venue_not_active"];
 
 export const CurrentVenueContext = createContext(null);
 
@@ -17,12 +20,34 @@ export function useCurrentVenue() {
   return useContext(CurrentVenueContext);
 }
 
+/** Returns the venue selected at mount, so that an open editor never saves to another venue. */
+export function useInitialVenue() {
+  const [venue] = useState(useCurrentVenue());
+  return venue;
+}
+
 export function useManagedVenuesQuery() {
   return useQuery({
     queryKey: MANAGED_VENUES_KEY,
     queryFn: fetchManagedVenues,
     ...ACCOUNT_OFFLINE_OPTIONS,
   });
+}
+
+/** The admin's changes send no signal, so a refused request triggers a refetch of the venues. */
+export function useVenueRefetchOnRefusal() {
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    function handleCacheEvent({ action }) {
+      if (action?.type === "error" && ACCESS_REFUSAL_CODES.includes(getRefusalCode(action.error))) {
+        queryClient.invalidateQueries({ queryKey: MANAGED_VENUES_KEY });
+      }
+    }
+    const caches = [queryClient.getQueryCache(), queryClient.getMutationCache()];
+    const unsubscribeFunctions = caches.map((cache) => cache.subscribe(handleCacheEvent));
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [queryClient]);
 }
 
 /** Returns a function that replaces one cached venue with updateCachedVenue(venue). */
@@ -42,7 +67,7 @@ function useVenueMutation(venueId, mutationFn) {
   return useMutation({
     mutationFn,
     onSuccess: (savedVenue) => updateVenueCache(() => savedVenue),
-    // A refusal may mean that another manager or the admin has changed the venue.
+    // A refusal may mean that another manager has changed the venue.
     onError: () => {
       queryClient.invalidateQueries({ queryKey: MANAGED_VENUES_KEY });
     },
