@@ -83,9 +83,7 @@ def check_booking_time(request: BookingCreate, now: datetime) -> None:
         field = "date" if request.date < get_dubai_date(now) else "time"
         raise InvalidInputError(fields={field: "That time has passed. Pick a later one."})
     if request.date > get_dubai_date(now) + timedelta(days=MAX_DAYS_AHEAD):
-        raise InvalidInputError(
-            fields={"date": f"You can book up to {MAX_DAYS_AHEAD} days ahead."}
-        )
+        raise InvalidInputError(fields={"date": f"You can book up to {MAX_DAYS_AHEAD} days ahead."})
 
 
 async def diagnose_refusal(session: AsyncSession, request: BookingCreate) -> DomainError:

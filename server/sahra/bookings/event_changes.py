@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.bookings.access import lock_booking_records
@@ -14,12 +14,6 @@ from sahra.bookings.queries import is_upcoming
 from sahra.core.pubsub import publish
 from sahra.events.models import Event
 from sahra.notifications.service import send_notifications
-
-
-async def find_booked_event_ids(session: AsyncSession, event_ids: Collection[UUID]) -> set[UUID]:
-    """Return the event_ids that a booking of any status refers to."""
-    has_booking = exists().where(Booking.event_id == Event.id)
-    return set(await session.scalars(select(Event.id).where(Event.id.in_(event_ids), has_booking)))
 
 
 async def notify_event_guests(

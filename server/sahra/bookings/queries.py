@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, not_, or_, select
+from sqlalchemy import ColumnElement, and_, func, literal_column, not_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.bookings.access import get_booking_record
@@ -14,12 +14,17 @@ from sahra.core.schemas import Page
 from sahra.venues.models import Venue, VenueMember, VenueStatus
 
 
+def has_status(status: BookingStatus) -> ColumnElement[bool]:
+    # A literal, because a generic plan with a bound parameter cannot use a partial index.
+    return Booking.status == literal_column(f"'{status}'")
+
+
 def is_waiting_request(now: datetime) -> ColumnElement[bool]:
-    return and_(Booking.status == BookingStatus.REQUESTED, Booking.starts_at > now)
+    return and_(has_status(BookingStatus.REQUESTED), Booking.starts_at > now)
 
 
 def is_expected(now: datetime) -> ColumnElement[bool]:
-    return and_(Booking.status == BookingStatus.CONFIRMED, Booking.starts_at > now - NO_SHOW_DELAY)
+    return and_(has_status(BookingStatus.CONFIRMED), Booking.starts_at > now - NO_SHOW_DELAY)
 
 
 def is_upcoming(now: datetime) -> ColumnElement[bool]:

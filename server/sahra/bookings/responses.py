@@ -15,6 +15,7 @@ from sahra.redemptions.models import Redemption, RedemptionStatus
 from sahra.venues.models import Venue, VenueStatus
 
 NEARBY_INTERVAL = timedelta(hours=1)
+NIGHT_DURATION = timedelta(days=1)
 
 BookingSelect = Select[*tuple[Any, ...]]
 BookingRow = Row[*tuple[Any, ...]]
@@ -56,6 +57,9 @@ def build_saved_amount() -> Label[Any]:
         select(func.sum(Redemption.saved_amount))
         .where(
             Redemption.profile_id == Booking.profile_id,
+            # Implied by the night; these bounds select a range of the profile's index.
+            Redemption.redeemed_at > Booking.starts_at - NIGHT_DURATION,
+            Redemption.redeemed_at < Booking.starts_at + NIGHT_DURATION,
             Redemption.venue_id == Booking.venue_id,
             Redemption.night == Booking.night,
             Redemption.status == RedemptionStatus.CONFIRMED,
