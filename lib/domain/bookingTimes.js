@@ -40,10 +40,10 @@ export function getBookingTimeError(instant, now) {
   return null;
 }
 
-/** True when event is published and overlaps night. A booking names its event only then. */
+/** True when event overlaps night. A booking names its event only then. */
 export function isEventOnNight(event, night) {
   return (
-    event?.status === "published" &&
+    Boolean(event) &&
     Date.parse(event.startsAt) < getNightEnd(night) &&
     Date.parse(event.endsAt) > getNightStart(night)
   );
@@ -93,4 +93,10 @@ export function getDefaultNight({ event, now }) {
   const nights = listBookableNights(now);
   const eventNights = nights.filter((night) => isEventOnNight(event, night));
   return [...eventNights, ...nights].find((night) => getDefaultTime({ event, night, now }));
+}
+
+/** Returns time when it can be booked on night, else that night's default time if it has one. */
+export function selectTimeForNight({ time, event, night, now }) {
+  if (!getBookingTimeError(toNightInstant(night, time), now)) return time;
+  return getDefaultTime({ event, night, now }) ?? time;
 }

@@ -6,8 +6,8 @@ import { createJSONStorage, persist } from "zustand/middleware";
 export const useChatDraftStore = create(() => ({}));
 
 /**
- * Messages that the server has not acknowledged, oldest first, kept across restarts:
- * [{ id, bookingId, side, body, sentAt, delivery: "sending" | "failed" }].
+ * Messages that the chat's query does not contain yet, oldest first, kept across restarts:
+ * [{ id, bookingId, side, body, sentAt, delivery: "sending" | "sent" | "failed" }].
  */
 export const useUnsentMessageStore = create(
   persist(() => ({ messages: [] }), {
@@ -16,7 +16,9 @@ export const useUnsentMessageStore = create(
     storage: createJSONStorage(() => AsyncStorage),
     // No request survives a restart.
     partialize: ({ messages }) => ({
-      messages: messages.map((message) => ({ ...message, delivery: "failed" })),
+      messages: messages
+        .filter(({ delivery }) => delivery !== "sent")
+        .map((message) => ({ ...message, delivery: "failed" })),
     }),
   }),
 );

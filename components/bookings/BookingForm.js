@@ -1,0 +1,139 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, useWatch } from "react-hook-form";
+
+import { getFieldErrors, isTransientError } from "../../lib/api/errors";
+import { getNow } from "../../lib/api/serverClock";
+import {
+  buildBookingRequest,
+  createBookingSchema,
+  MAX_NOTE_LENGTH,
+  MAX_PARTY_SIZE,
+  MIN_PARTY_SIZE,
+} from "../../lib/domain/bookingForm";
+import { getDefaultNight, getDefaultTime, selectTimeForNight } from "../../lib/domain/bookingTimes";
+import { formatNightAndTime } from "../../lib/domain/dubaiTime";
+import { useCreateBookingMutation } from "../../lib/hooks/bookings";
+import { useNow } from "../../lib/hooks/clock";
+import ActionButton from "../ui/ActionButton";
+import ActionFooter from "../ui/ActionFooter";
+import ConfirmationSheet from "../ui/ConfirmationSheet";
+import ControlledFormField from "../ui/ControlledFormField";
+import FormScreen from "../ui/FormScreen";
+import RequestFailedNotice from "../ui/RequestFailedNotice";
+import Stepper from "../ui/Stepper";
+import { useUnsavedChangesGuard } from "../ui/unsavedChanges";
+import BookingFormHeading from "./BookingFormHeading";
+import NightStrip from "./NightStrip";
+import TimeGrid from "./TimeGrid";
+
+const resolver = zodResolver(createBookingSchema(getNow));
+
+function getDefaultValues({ event, partySize, now }) {
+  const night = getDefaultNight({ event, now });
+  return { night, time: getDefaultTime({ event, night, now }), partySize, note: "" };
+}
+
+function describeExistingBooking({ status, partySize, startsAt }, now) {
+  const table = `${status === "confirmed" ? "a confirmed table" : "a request"} for ${partySize}`;
+  return `You already have ${table} here that night (${formatNightAndTime(startsAt, now)}). To change it, message the venue from that booking.`;
+}
+
+export default function BookingForm({ header, venue, event, initialPartySize, onCreated }) {
+  const now = useNow();
+  const mutation = useCreateBookingMutation();
+  const { control, formState, handleSubmit, setError, setValue } = useForm({
+    resolver,
+    mode: "onChange",
+    defaultValues: getDefaultValues({ event, partySize: initialPartySize, now }),
+  });
+  const { night, time, partySize, note } = useWatch({ control });
+  const { guardSheet, allowLeaving } = useUnsavedChangesGuard(note.trim() !== "");
+  const existingBooking = mutation.data?.existingBooking;
+
+  const callbacks = {
+    onSuccess({ booking }) {
+      if (!booking) return;
+      allowLeaving();
+      onCreated(booking);
+    },
+    onError(error) {
+      const fields = getFieldErrors(error);
+      if (fields.time ?? fields.date) setError("time", { message: fields.time ?? fields.date });
+      if (fields.note) setError("note", { message: fields.note });
+    },
+  };
+  const submitForm = handleSubmit((values) => {
+    const request = buildBookingRequest(values, { venueId: venue.id, event });
+    mutation.mutate({ request, night: values.night }, callbacks);
+  });
+
+  function selectTime(selectedTime) {
+    setValue("time", selectedTime, { shouldValidate: true });
+  }
+
+  function selectNight(selectedNight) {
+    setValue("night", selectedNight);
+    selectTime(selectTimeForNight({ time, event, night: selectedNight, now }));
+  }
+
+  const footer = (
+    <ActionFooter
+      caption={`Free to book. ${venue.name} confirms in the app.`}
+      notice={
+        <RequestFailedNotice
+          error={mutation.error}
+          onRetry={isTransientError(mutation.error) ? submitForm : undefined}
+        />
+      }
+    >
+      <ActionButton
+        label={`Request a table for ${partySize} at ${time}`}
+        busy={mutation.isPending || Boolean(mutation.data?.booking)}
+        onPress={() => submitForm()}
+      />
+    </ActionFooter>
+  );
+
+  return (
+    <FormScreen header={header} footer={footer}>
+      <BookingFormHeading venue={venue} event={event} night={night} />
+      <NightStrip value={night} onChange={selectNight} now={now} />
+      <TimeGrid
+        value={time}
+        onChange={selectTime}
+        error={formState.errors.time?.message}
+        event={event}
+        night={night}
+        now={now}
+      />
+      <Stepper
+        label="Party size"
+        hint={`Up to ${MAX_PARTY_SIZE} guests`}
+        value={partySize}
+        min={MIN_PARTY_SIZE}
+        max={MAX_PARTY_SIZE}
+        onChange={(value) => setValue("partySize", value)}
+      />
+      <ControlledFormField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="An occasion, a favourite spot, access needs"
+        maxCount={MAX_NOTE_LENGTH}
+        multiline
+      />
+      <ConfirmationSheet
+        visible={Boolean(existingBooking)}
+        title={`Request another table at ${venue.name}?`}
+        message={existingBooking && describeExistingBooking(existingBooking, now)}
+        confirmLabel="Request another table"
+        cancelLabel="Not now"
+        onConfirm={() =>
+          mutation.mutate({ ...mutation.variables, isRepeatConfirmed: true }, callbacks)
+        }
+        onClose={mutation.reset}
+      />
+      {guardSheet}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { Redirect, router } from "expo-router";
+import { View } from "react-native";
+
+import { parsePartySize } from "../../lib/domain/bookingForm";
+import { useEventQuery, useVenueQuery } from "../../lib/hooks/listings";
+import DetailFallback, { hasDetail } from "../events/DetailFallback";
+import Screen from "../ui/Screen";
+import ScreenHeader from "../ui/ScreenHeader";
+import SkeletonBlock from "../ui/SkeletonBlock";
+import SkeletonGroup from "../ui/SkeletonGroup";
+import BookingForm from "./BookingForm";
+
+const HEADER = <ScreenHeader title="Book a table" leading="close" />;
+
+function FormSkeleton() {
+  return (
+    <SkeletonGroup className="gap-6 px-5 pt-2">
+      <View className="flex-row items-center gap-3.5">
+        <SkeletonBlock className="h-[84px] w-[84px] rounded-corner14" />
+        <View className="flex-1 gap-2">
+          <SkeletonBlock className="h-6 w-2/3 rounded-corner7" />
+          <SkeletonBlock className="h-4 w-4/5 rounded-corner7" />
+        </View>
+      </View>
+      <SkeletonBlock className="h-20 rounded-corner14" />
+      <SkeletonBlock className="h-28 rounded-corner14" />
+      <SkeletonBlock className="h-11 rounded-corner14" />
+      <SkeletonBlock className="h-28 rounded-corner14" />
+    </SkeletonGroup>
+  );
+}
+
+export default function BookingFormScreen({ venueId, eventId, partySize }) {
+  const eventQuery = useEventQuery(eventId);
+  const venueQuery = useVenueQuery(eventId ? undefined : venueId);
+  const query = eventId ? eventQuery : venueQuery;
+
+  function openBooking(booking) {
+    router.replace(`/booking/${booking.id}`);
+  }
+
+  if (!query.isEnabled) return <Redirect href="/" />;
+  if (!hasDetail(query)) {
+    if (query.isError) return <DetailFallback query={query} leading="close" />;
+    return (
+      <Screen>
+        {HEADER}
+        <FormSkeleton />
+      </Screen>
+    );
+  }
+  return (
+    <BookingForm
+      header={HEADER}
+      venue={eventId ? query.data.venue : query.data}
+      event={eventQuery.data}
+      initialPartySize={parsePartySize(partySize)}
+      onCreated={openBooking}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { describeNotice, getDisplayStatus, isBookingOpen } from "../../lib/domain/bookingStatus";
+import { formatNightAndTime } from "../../lib/domain/dubaiTime";
+import { useBookingStatusMutation } from "../../lib/hooks/bookings";
+import AppText from "../ui/AppText";
+import ConfirmationSheet from "../ui/ConfirmationSheet";
+import LinkButton from "../ui/LinkButton";
+import NoticeBanner from "../ui/NoticeBanner";
+import RequestFailedNotice from "../ui/RequestFailedNotice";
+import { showSnackbar } from "../ui/snackbar";
+
+function ActionRow({ prompt, ...linkProps }) {
+  return (
+    <View className="-my-1.5 flex-row flex-wrap items-center justify-between gap-x-3">
+      <AppText variant="detail" color="foregroundSubtle">
+        {prompt}
+      </AppText>
+      <LinkButton {...linkProps} />
+    </View>
+  );
+}
+
+export default function GuestBookingActions({ booking, now }) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const mutation = useBookingStatusMutation(booking.id, "guest");
+  const notice = describeNotice(booking);
+  const { partySize, venue } = booking;
+  const isOpen = isBookingOpen(booking);
+  const canRebook = !isOpen || getDisplayStatus(booking, now) === "no_reply";
+
+  function cancelBooking() {
+    mutation.mutate(
+      { status: "cancelled" },
+      { onSuccess: () => showSnackbar("Booking cancelled.", { tone: "positive" }) },
+    );
+  }
+
+  function closeSheet() {
+    setIsSheetVisible(false);
+    mutation.reset();
+  }
+
+  return (
+    <>
+      {notice && (
+        <NoticeBanner
+          tone="warning"
+          title={notice.title}
+          message={notice.message}
+          actionLabel="Cancel booking"
+          busy={mutation.isPending}
+          onAction={cancelBooking}
+        />
+      )}
+      {isOpen && !isSheetVisible && (
+        <RequestFailedNotice error={mutation.error} onRetry={cancelBooking} />
+      )}
+      {canRebook && booking.notice !== "venue_suspended" && (
+        <ActionRow
+          prompt="Another time?"
+          label="Book again"
+          onPress={() => router.push(`/booking/new?venueId=${venue.id}&partySize=${partySize}`)}
+        />
+      )}
+      {isOpen && !notice && (
+        <ActionRow
+          prompt="Plans changed?"
+          label="Cancel booking"
+          color="statusNegative"
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      <ConfirmationSheet
+        visible={isSheetVisible && isOpen}
+        title={`Cancel your table at ${venue.name}?`}
+        message={`Table for ${partySize}. ${formatNightAndTime(booking.startsAt, now)}. We’ll tell the venue, and this chat will close.`}
+        confirmLabel="Cancel my table"
+        cancelLabel="Keep my booking"
+        destructive
+        busy={mutation.isPending}
+        error={mutation.error}
+        onConfirm={cancelBooking}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

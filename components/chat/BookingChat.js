@@ -1,0 +1,93 @@
+import { useIsFocused } from "expo-router";
+import { useMemo, useRef } from "react";
+import { FlatList } from "react-native";
+
+import { buildThreadItems } from "../../lib/domain/bookingThread";
+import { useIsAppActive } from "../../lib/hooks/appState";
+import {
+  useMessageSender,
+  useMessagesQuery,
+  useReadMarks,
+  useUnsentMessages,
+} from "../../lib/hooks/messages";
+import { useIsOnline } from "../../lib/hooks/network";
+import { useMutedBookingChat } from "../../lib/hooks/notifications";
+import NextPageStatus, { fetchNextPageIfIdle } from "../bookings/NextPageStatus";
+import AppText from "../ui/AppText";
+import RequestFailedNotice from "../ui/RequestFailedNotice";
+import SkeletonBlock from "../ui/SkeletonBlock";
+import SkeletonGroup from "../ui/SkeletonGroup";
+import ChatFooter from "./ChatFooter";
+import ThreadItem from "./ThreadItem";
+
+const NO_MESSAGES = [];
+
+/** Shown after the newest message: the query's state, or what to do in an empty chat. */
+function ThreadStatus({ query, booking, side }) {
+  const isOnline = useIsOnline();
+  if (query.isPending) {
+    return (
+      <SkeletonGroup label="Loading messages">
+        <SkeletonBlock className="h-11 w-1/2 rounded-corner20" />
+      </SkeletonGroup>
+    );
+  }
+  // Offline, the banner above the ticket already covers cached messages.
+  if (query.isLoadingError || (query.isRefetchError && isOnline)) {
+    return <RequestFailedNotice error={query.error} onRetry={query.refetch} />;
+  }
+  if (query.data.length > 0 || booking.status !== "requested") return null;
+  return (
+    <AppText variant="detail" color="foregroundSubtle" className="px-6 py-2 text-center">
+      {side === "guest"
+        ? `Your request is with ${booking.venue.name}. Anything to add? Send them a message.`
+        : "Need to check something before you answer? Send a message."}
+    </AppText>
+  );
+}
+
+export default function BookingChat({ booking, side, now }) {
+  const bookingId = booking.id;
+  const listRef = useRef(null);
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const messagesQuery = useMessagesQuery(bookingId);
+  const { data: messages = NO_MESSAGES, hasNextPage: hasOlderMessages } = messagesQuery;
+  const unsentMessages = useUnsentMessages(bookingId, side, messages);
+  const { sendBody, retryMessage } = useMessageSender(bookingId, side);
+  useMutedBookingChat(bookingId);
+  useReadMarks({ bookingId, side, messagesQuery, isVisible: isFocused && isAppActive });
+
+  const items = useMemo(
+    () => buildThreadItems({ booking, messages, unsentMessages, hasOlderMessages }),
+    [booking, messages, unsentMessages, hasOlderMessages],
+  );
+
+  function sendAndScroll(body) {
+    sendBody(body);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        inverted
+        aria-label="Messages"
+        data={items}
+        renderItem={({ item }) => (
+          <ThreadItem item={item} booking={booking} side={side} now={now} onRetry={retryMessage} />
+        )}
+        initialNumToRender={16}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        className="flex-1"
+        contentContainerClassName="grow justify-end gap-2.5 px-5 py-1.5"
+        onEndReached={() => fetchNextPageIfIdle(messagesQuery)}
+        ListHeaderComponent={<ThreadStatus query={messagesQuery} booking={booking} side={side} />}
+        ListFooterComponent={<NextPageStatus query={messagesQuery} label="Show older messages" />}
+      />
+      <ChatFooter booking={booking} side={side} onSend={sendAndScroll} />
+    </>
+  );
+}

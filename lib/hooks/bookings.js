@@ -1,0 +1,142 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
+
+import { createBooking, fetchBooking, fetchBookings, updateBooking } from "../api/bookings";
+import { useIsSignedIn } from "../session/account";
+import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
+import { useRealtimeFrame } from "./realtime";
+
+/** The query options of a keyset-paged list whose `data` is the flat array of its items. */
+export const PAGED_LIST_OPTIONS = {
+  ...ACCOUNT_OFFLINE_OPTIONS,
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+  select: (data) => data.pages.flatMap((page) => page.items),
+};
+
+export const REQUEST_COUNTS_KEY = ["bookings", "requestCounts"];
+export const getBookingKey = (bookingId) => ["bookings", "detail", bookingId];
+
+/** Matches the guest's lists and each venue's lists through the `meta` of their queries. */
+export const buildListFilter = (side) => ({
+  predicate: (query) => query.meta?.bookingSide === side,
+});
+
+/**
+ * Refetches the matching queries. Invalidation alone would reuse a first fetch that is still in
+ * flight, whose response may predate the change.
+ */
+export async function refreshQueries(queryClient, filters) {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+/** Refetches queryKey after each change to a booking's status or unread count. */
+export function useBookingListRefresh(queryKey) {
+  const queryClient = useQueryClient();
+  const refreshList = () => refreshQueries(queryClient, { queryKey });
+  useRealtimeFrame("booking.status", refreshList);
+  useRealtimeFrame("message", refreshList);
+  useRealtimeFrame("message.read", refreshList);
+}
+
+/** @param {"upcoming" | "past"} period */
+export function useBookingListQuery(period) {
+  const queryClient = useQueryClient();
+  const isSignedIn = useIsSignedIn();
+  const queryKey = ["bookings", "list", period];
+  useBookingListRefresh(queryKey);
+  useRealtimeFrame("redemption", () => refreshQueries(queryClient, { queryKey }));
+
+  return useInfiniteQuery({
+    ...PAGED_LIST_OPTIONS,
+    queryKey,
+    queryFn: ({ pageParam }) => fetchBookings({ period, cursor: pageParam }),
+    meta: { bookingSide: "guest" },
+    enabled: isSignedIn,
+  });
+}
+
+/** Returns { booking, updatedAt } from the most recently fetched list that contains the booking. */
+function findListedBooking(queryClient, bookingId, side) {
+  return queryClient
+    .getQueryCache()
+    .findAll(buildListFilter(side))
+    .map(({ state }) => ({
+      booking: state.data?.pages.flatMap((page) => page.items).find(({ id }) => id === bookingId),
+      updatedAt: state.dataUpdatedAt,
+    }))
+    .sort((left, right) => right.updatedAt - left.updatedAt)
+    .find(({ booking }) => booking);
+}
+
+/** @param {"guest" | "venue"} side */
+export function useBookingQuery(bookingId, side) {
+  const queryClient = useQueryClient();
+  const queryKey = [...getBookingKey(bookingId), side];
+  useRealtimeFrame("booking.status", (frame) => {
+    if (frame.bookingId === bookingId) refreshQueries(queryClient, { queryKey });
+  });
+
+  return useQuery({
+    ...ACCOUNT_OFFLINE_OPTIONS,
+    queryKey,
+    queryFn: () => fetchBooking(bookingId, side),
+    initialData: () => findListedBooking(queryClient, bookingId, side)?.booking,
+    initialDataUpdatedAt: () => findListedBooking(queryClient, bookingId, side)?.updatedAt,
+  });
+}
+
+/**
+ * mutate({ request, night, isRepeatConfirmed }) resolves to { booking }, or to { existingBooking }
+ * without sending when the guest already has one at that venue that night.
+ */
+export function useCreateBookingMutation() {
+  const queryClient = useQueryClient();
+  // A retry of the same request reuses its id, so a lost response cannot cause a second booking.
+  const idsByRequest = useRef({});
+
+  return useMutation({
+    async mutationFn({ request, night, isRepeatConfirmed }) {
+      const id = (idsByRequest.current[JSON.stringify(request)] ??= randomUUID());
+      if (!isRepeatConfirmed) {
+        const page = await fetchBookings({ period: "upcoming", venueId: request.venueId, night });
+        const isStored = page.items.some((booking) => booking.id === id);
+        if (page.items.length > 0 && !isStored) return { existingBooking: page.items[0] };
+      }
+      return { booking: await createBooking({ id, ...request }) };
+    },
+    onSuccess({ booking }) {
+      if (!booking) return;
+      queryClient.setQueryData([...getBookingKey(booking.id), "guest"], booking);
+      queryClient.invalidateQueries(buildListFilter("guest"));
+    },
+  });
+}
+
+/** mutate({ status, declineReason? }) makes a transition for side ("guest" or "venue"). */
+export function useBookingStatusMutation(bookingId, side) {
+  const queryClient = useQueryClient();
+  const queryKey = [...getBookingKey(bookingId), side];
+
+  function refreshBookings() {
+    refreshQueries(queryClient, buildListFilter(side));
+    queryClient.invalidateQueries({ queryKey: REQUEST_COUNTS_KEY });
+  }
+
+  return useMutation({
+    mutationFn: (update) => updateBooking(bookingId, update),
+    async onSuccess(booking) {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, booking);
+      refreshBookings();
+    },
+    onError(error) {
+      // 409: another transition won, so every copy of the booking is stale.
+      if (error.response?.status !== 409) return;
+      queryClient.invalidateQueries({ queryKey });
+      refreshBookings();
+    },
+  });
+}
