@@ -26,6 +26,11 @@ export async function restoreDoorMode(secureStore) {
   if (storedState) useDoorStore.setState(JSON.parse(storedState));
 }
 
+/** Deletes the pairing that the iOS keychain keeps across a reinstall. */
+export async function clearDoorStorage(secureStore) {
+  await secureStore.deleteItem(DOOR_STATE_KEY);
+}
+
 /** Writes changes to the secure store, then applies them. */
 export async function saveDoorState(secureStore, changes) {
   const { pairing, doorToken, lockedUntil } = { ...useDoorStore.getState(), ...changes };

@@ -32,8 +32,12 @@ export const useDoorQueueStore = create(
   }),
 );
 
+/** Loads the queue once per process: from then on memory is ahead of storage. */
 export async function restoreDoorQueue() {
-  await useDoorQueueStore.persist.rehydrate();
+  const { hasHydrated, rehydrate } = useDoorQueueStore.persist;
+  if (!hasHydrated()) await rehydrate();
+  // rehydrate never rejects, and the next write would replace the items that it failed to read.
+  if (!hasHydrated()) throw new Error("AsyncStorage key sahra.doorQueue could not be read");
 }
 
 // Each of these functions resolves once the change is stored.
