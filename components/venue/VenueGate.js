@@ -1,0 +1,112 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useGlobalSearchParams, usePathname } from "expo-router";
+import { useLayoutEffect } from "react";
+
+import { findCurrentVenue } from "../../lib/domain/venues";
+import { useRealtimeRoom } from "../../lib/hooks/realtime";
+import {
+  CurrentVenueContext,
+  useManagedVenuesQuery,
+  useVenueRefetchOnRefusal,
+} from "../../lib/hooks/venues";
+import { useAccountStore } from "../../lib/session/account";
+import { selectVenue, useVenueModeStore } from "../../lib/session/venueMode";
+import SecondFactorStep from "../accounts/SecondFactorStep";
+import SignInPrompt from "../accounts/SignInPrompt";
+import EmptyLayout from "../ui/EmptyLayout";
+import FormScreen from "../ui/FormScreen";
+import RequestFailedLayout from "../ui/RequestFailedLayout";
+import ScreenHeader from "../ui/ScreenHeader";
+import SkeletonBlock from "../ui/SkeletonBlock";
+import SkeletonGroup from "../ui/SkeletonGroup";
+import InactiveVenueScreen from "./InactiveVenueScreen";
+import { useVenueModeChange } from "./navigation";
+import VenueGateScreen from "./VenueGateScreen";
+
+function VenueRoom({ venueId }) {
+  const queryClient = useQueryClient();
+  useRealtimeRoom("venue", venueId, () =>
+    queryClient.invalidateQueries({ queryKey: ["venue", venueId] }),
+  );
+  return null;
+}
+
+/** Selects the venue that a /venue/* link names in its venueId parameter. */
+function LinkedVenueSelection() {
+  const { venueId } = useGlobalSearchParams();
+  const isVenueRoute = usePathname().startsWith("/venue/");
+  useLayoutEffect(() => {
+    if (isVenueRoute && venueId) selectVenue(venueId);
+  }, [isVenueRoute, venueId]);
+  return null;
+}
+
+function MissingVenueNotice({ query }) {
+  if (query.data) {
+    return (
+      <EmptyLayout
+        title="No venue on this account"
+        message="Venues join Sahra by applying to us. Once we’ve linked yours, it opens here."
+      />
+    );
+  }
+  if (query.isError) return <RequestFailedLayout error={query.error} onRetry={query.refetch} />;
+  return (
+    <SkeletonGroup>
+      <SkeletonBlock className="mx-5 mt-4 h-8 w-48 rounded-corner7" />
+      <SkeletonBlock className="mx-5 mt-5 h-48 rounded-corner20" />
+      <SkeletonBlock className="mx-5 mt-2.5 h-28 rounded-corner20" />
+    </SkeletonGroup>
+  );
+}
+
+function CurrentVenueProvider({ children }) {
+  const query = useManagedVenuesQuery();
+  const selectedVenueId = useVenueModeStore((state) => state.venueId);
+  const venue = findCurrentVenue(query.data ?? [], selectedVenueId);
+  useVenueRefetchOnRefusal();
+
+  if (!venue) {
+    return (
+      <VenueGateScreen>
+        <MissingVenueNotice query={query} />
+      </VenueGateScreen>
+    );
+  }
+  return (
+    <CurrentVenueContext value={venue}>
+      <LinkedVenueSelection />
+      {query.data.map(
+        ({ id, status }) => status === "active" && <VenueRoom key={id} venueId={id} />,
+      )}
+      {venue.status === "active" ? children : <InactiveVenueScreen />}
+    </CurrentVenueContext>
+  );
+}
+
+/** Renders children for a manager who has passed the second factor and selected an active venue. */
+export default function VenueGate({ children }) {
+  const { token, mfaRequired } = useAccountStore();
+  const changeVenueMode = useVenueModeChange();
+
+  if (!token) {
+    return (
+      <VenueGateScreen>
+        <SignInPrompt
+          title="Sign in to run your venue"
+          message="Use the email address that we linked to it."
+        />
+      </VenueGateScreen>
+    );
+  }
+  if (mfaRequired) {
+    return (
+      <FormScreen
+        header={<ScreenHeader leading="close" onLeadingPress={() => changeVenueMode(false)} />}
+      >
+        <SecondFactorStep purpose="sign_in" />
+      </FormScreen>
+    );
+  }
+  return <CurrentVenueProvider>{children}</CurrentVenueProvider>;
+}

@@ -1,0 +1,71 @@
+import { View } from "react-native";
+
+import { formatNightAndTime, formatTime } from "../../../lib/domain/dubaiTime";
+import { getEventKindLabel } from "../../../lib/domain/eventKinds";
+import { isLive } from "../../../lib/domain/slots";
+import { formatCount } from "../../../lib/domain/text";
+import EventCover from "../../events/EventCover";
+import AppText from "../../ui/AppText";
+import Badge from "../../ui/Badge";
+import IconButton from "../../ui/IconButton";
+import PressableScale from "../../ui/PressableScale";
+
+function listBadges(event, now) {
+  if (event.status === "cancelled") {
+    return [{ label: "Cancelled", tone: "negative", icon: "close-circle" }];
+  }
+  const offers = event.offers.filter((offer) => offer.active);
+  const offerLabel = offers.length === 1 ? offers[0].title : formatCount(offers.length, "offer");
+  return [
+    event.status === "published" &&
+      isLive(event, now) && { label: "Live", tone: "brand", live: true },
+    event.bookingCount > 0 && { label: formatCount(event.bookingCount, "booking"), icon: "people" },
+    offers.length > 0 && { label: offerLabel, tone: "offer", icon: "pricetag" },
+  ].filter(Boolean);
+}
+
+export default function ManagedEventItem({ event, photoUrl, now, onPress, onShowActions }) {
+  const times = `${formatNightAndTime(event.startsAt, now)}–${formatTime(event.endsAt)}`;
+  const details = [getEventKindLabel(event.kind), event.seriesId && "Weekly", event.performer]
+    .filter(Boolean)
+    .join(" · ");
+  const badges = listBadges(event, now);
+
+  return (
+    <View className="flex-row items-start py-2">
+      <PressableScale
+        aria-label={[event.title, times, details, ...badges.map(({ label }) => label)].join(", ")}
+        className="flex-1 flex-row gap-3.5"
+        onPress={onPress}
+      >
+        <View className={event.status === "cancelled" ? "opacity-50" : "opacity-100"}>
+          <EventCover event={{ id: event.id, kind: event.kind, photoUrl }} size={84} />
+        </View>
+        <View className="flex-1">
+          <AppText variant="item" numberOfLines={2}>
+            {event.title}
+          </AppText>
+          <AppText variant="detail" color="foregroundMuted" weight={600} tabular>
+            {times}
+          </AppText>
+          <AppText variant="detail" color="foregroundSubtle" numberOfLines={1}>
+            {details}
+          </AppText>
+          <View className="mt-1 flex-row flex-wrap gap-1.5">
+            {badges.map((badge) => (
+              <Badge key={badge.icon ?? badge.label} {...badge} />
+            ))}
+          </View>
+        </View>
+      </PressableScale>
+      <View className="-mr-2.5 -mt-2">
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="plain"
+          label={`Actions for ${event.title}, ${times}`}
+          onPress={onShowActions}
+        />
+      </View>
+    </View>
+  );
+}
