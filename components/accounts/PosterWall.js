@@ -7,10 +7,10 @@ import StyledImage from "../ui/StyledImage";
 
 const { brunch, dj, ladies_night: ladiesNight, live_music: liveMusic } = POSTERS;
 const COLUMNS = [
-  { offset: -0.1, posters: [dj[4], dj[0], ladiesNight[0], dj[3]] },
-  { offset: -0.55, posters: [liveMusic[2], liveMusic[1], brunch[2], ladiesNight[1]] },
-  { offset: -0.2, posters: [brunch[1], dj[1], ladiesNight[3], liveMusic[3]] },
-  { offset: -0.6, posters: [liveMusic[0], brunch[0], liveMusic[4], brunch[3]] },
+  { offset: -0.35, posters: [brunch[3], dj[0], ladiesNight[12], dj[7], brunch[7]] },
+  { offset: -0.5, posters: [liveMusic[2], liveMusic[5], brunch[14], ladiesNight[1], dj[2]] },
+  { offset: -0.15, posters: [brunch[5], dj[5], ladiesNight[3], liveMusic[7], ladiesNight[6]] },
+  { offset: -0.45, posters: [liveMusic[3], brunch[0], ladiesNight[13], liveMusic[0], dj[3]] },
 ];
 const POSTER_WIDTH_RATIO = 0.35;
 const POSTER_ASPECT_RATIO = 0.82;
