@@ -21,6 +21,7 @@ export default function DateTimeField({
   value,
   onChange,
   mode = "datetime",
+  formatValue = FORMATTERS[mode],
   minimum,
   maximum,
   error,
@@ -29,7 +30,7 @@ export default function DateTimeField({
   className = "",
 }) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const valueText = value ? FORMATTERS[mode](value) : placeholder;
+  const valueText = value ? formatValue(value) : placeholder;
 
   function openPicker() {
     Keyboard.dismiss();

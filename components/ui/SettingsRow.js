@@ -11,6 +11,7 @@ export default function SettingsRow({
   value,
   onPress,
   destructive = false,
+  iconColor = destructive ? "statusNegative" : "foregroundMuted",
   chevron = Boolean(onPress),
   trailing,
   className = "",
@@ -23,9 +24,7 @@ export default function SettingsRow({
       className={`min-h-14 flex-row items-center gap-3 px-4 py-1.5 ${className}`}
       {...containerProps}
     >
-      {icon && (
-        <Icon name={icon} size={22} color={destructive ? "statusNegative" : "foregroundMuted"} />
-      )}
+      {icon && <Icon name={icon} size={22} color={iconColor} />}
       <View className="flex-1 py-1.5">
         <AppText weight={600} color={destructive ? "statusNegative" : "foreground"}>
           {label}
