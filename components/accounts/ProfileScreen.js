@@ -7,6 +7,7 @@ import Screen from "../ui/Screen";
 import ScreenTitle from "../ui/ScreenTitle";
 import SettingsGroup from "../ui/SettingsGroup";
 import SettingsRow from "../ui/SettingsRow";
+import VenueModeSwitch from "../venue/VenueModeSwitch";
 import AccountActions from "./AccountActions";
 import AppearanceSettings from "./AppearanceSettings";
 import ProfileDetails from "./ProfileDetails";
@@ -34,6 +35,7 @@ export default function ProfileScreen() {
           />
         )}
         <AppearanceSettings />
+        {isSignedIn && <VenueModeSwitch />}
         <PairedDeviceEntry />
         <SettingsGroup>
           <SettingsRow

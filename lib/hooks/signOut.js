@@ -3,6 +3,7 @@ import { useEffect } from "react";
 
 import { clearNotifications } from "../notifications/cleanup";
 import { clearAccount, useAccountStore } from "../session/account";
+import { clearChatDrafts } from "../session/chatDrafts";
 import { clearOfferSecrets } from "../session/offerSecrets";
 import { queueRevocation, sendPendingRevocation } from "../session/revocation";
 import { clearVenueMode } from "../session/venueMode";
@@ -17,6 +18,7 @@ export async function clearAccountData({ secureStore, notifications }) {
   await Promise.all([
     clearAccount(secureStore),
     clearAccountQueries(),
+    clearChatDrafts(),
     clearOfferSecrets(secureStore),
     clearNotifications(notifications),
   ]);

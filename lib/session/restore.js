@@ -1,7 +1,7 @@
 import { restoreClock } from "../api/serverClock";
 import { clearAccount, restoreAccount } from "./account";
 import { restoreAge, useAgeStore } from "./age";
-import { restoreDoorMode } from "./door";
+import { clearDoorStorage, restoreDoorMode } from "./door";
 import { restoreVenueMode } from "./venueMode";
 
 /**
@@ -22,5 +22,5 @@ export async function restoreSession(secureStore) {
 
 /** Deletes what a previous install left in the keychain. Call it before ageConfirmedAt is stored. */
 export async function clearPreviousInstall(secureStore) {
-  await clearAccount(secureStore);
+  await Promise.all([clearAccount(secureStore), clearDoorStorage(secureStore)]);
 }
