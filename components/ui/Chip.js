@@ -24,7 +24,7 @@ export default function Chip({
     <PressableScale
       role={role}
       aria-label={label}
-      aria-checked={selected}
+      aria-checked={role === "button" ? undefined : selected}
       className={`min-w-11 py-1 ${className}`}
       onPress={() => {
         playSelectionHaptic();

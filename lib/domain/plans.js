@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { MAX_PARTY_SIZE } from "./bookingForm";
 import { formatNight, getNight } from "./dubaiTime";
 import { hasEnded } from "./slots";
 import { createTextSchema, formatCount } from "./text";
@@ -82,4 +83,19 @@ export function keepNewerCounts(cachedPlan, receivedPlan) {
   if (!cachedPlan) return receivedPlan;
   const counts = cachedPlan.options.map(({ id, voteCount }) => ({ optionId: id, voteCount }));
   return applyCounts(receivedPlan, { ...cachedPlan, counts });
+}
+
+/** False without a booking, and after one that was declined, cancelled or missed. */
+export function hasActiveBooking(plan) {
+  return ["requested", "confirmed", "arrived"].includes(plan.booking?.status);
+}
+
+/** Returns the booking form's route for the winner, with a seat for every member. */
+export function buildBookingHref(plan) {
+  const { event } = findWinner(plan);
+  const partySize = Math.min(plan.memberCount, MAX_PARTY_SIZE);
+  return {
+    pathname: "/booking/new",
+    params: { venueId: event.venueId, eventId: event.id, partySize, planToken: plan.shareToken },
+  };
 }

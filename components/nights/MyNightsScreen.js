@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import { ScrollView } from "react-native";
+
+import { useIsSignedIn } from "../../lib/session/account";
+import SignInPrompt from "../accounts/SignInPrompt";
+import LinkButton from "../ui/LinkButton";
+import Screen from "../ui/Screen";
+import ScreenTitle from "../ui/ScreenTitle";
+import MyNightsList from "./MyNightsList";
+
+export default function MyNightsScreen() {
+  const isSignedIn = useIsSignedIn();
+
+  return (
+    <Screen>
+      <ScreenTitle title="My nights" />
+      {isSignedIn ? (
+        <MyNightsList />
+      ) : (
+        <ScrollView contentContainerClassName="grow">
+          <SignInPrompt
+            title="Your nights, all in one place"
+            message="Sign in to keep your tables, your plans with friends and what you’ve saved."
+          >
+            <LinkButton
+              label="See what’s on tonight"
+              className="mt-2"
+              onPress={() => router.navigate("/")}
+            />
+          </SignInPrompt>
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
