@@ -15,12 +15,12 @@ const NOTICES = {
   },
   blocked: {
     title: "Location is off",
-    message: "Showing all of Dubai. Allow it in Settings to see what's near you.",
+    message: "Showing all of Dubai. You can allow it in Settings.",
     actionLabel: "Settings",
   },
   servicesOff: {
     title: "Location services are off",
-    message: "Showing all of Dubai. Turn them on in your phone's Settings.",
+    message: "Showing all of Dubai. Turn them on in Settings.",
     actionLabel: "Settings",
   },
   unavailable: {
@@ -30,7 +30,7 @@ const NOTICES = {
   },
   approximate: {
     title: "Approximate location",
-    message: "Distances are rough. Precise location makes them exact.",
+    message: "Distances are rough until you allow precise location.",
     actionLabel: "Settings",
   },
   farAway: {

@@ -1,10 +1,11 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { formatDistance } from "../../lib/domain/distance";
-import { formatTimeRange, getNight } from "../../lib/domain/dubaiTime";
+import { formatTime, getNight } from "../../lib/domain/dubaiTime";
 import {
   describeListing,
   formatEventHours,
+  formatStartTime,
   formatVenueLine,
   getOfferTitle,
   getSubtitle,
@@ -18,24 +19,31 @@ import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import { CARD_MIN_HEIGHT } from "./mapLayout";
 
-const COVER_SIZE = 102;
+const COVER_STYLE = { width: 102, height: 102 };
+const NARROW_COVER_STYLE = { width: 72, height: 102 };
+const NARROW_SCREEN_WIDTH = 360;
 // Larger text would cover the map. The card's label and Event detail hold the full text.
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.5 };
 
 function formatHours(listing, now) {
   const isTonight = isLive(listing, now) || getNight(listing.startsAt) === getNight(now);
   return isTonight
-    ? formatTimeRange(listing.startsAt, listing.endsAt)
+    ? `${formatStartTime(listing)}–${formatTime(listing.endsAt)}`
     : formatEventHours(listing, now);
 }
 
 /** @param {{ card: import("../../lib/domain/mapPins").PinCard }} props */
 export default function MapEventCard({ card, location, now, onPress }) {
   const { listing, pin, indexInPin, distanceMeters } = card;
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const offerTitle = getOfferTitle(listing, now);
   const distance = location.position && formatDistance(distanceMeters, location);
-  const pinPosition = pin.listings.length > 1 && `${indexInPin + 1} of ${pin.listings.length} here`;
-  const label = [describeListing(listing, now), distance && `${distance} away`, pinPosition]
+  const pinPosition = pin.listings.length > 1 && `${indexInPin + 1} of ${pin.listings.length}`;
+  const label = [
+    describeListing(listing, now),
+    distance && `${distance} away`,
+    pinPosition && `${pinPosition} here`,
+  ]
     .filter(Boolean)
     .join(", ");
 
@@ -47,10 +55,12 @@ export default function MapEventCard({ card, location, now, onPress }) {
       style={{ minHeight: CARD_MIN_HEIGHT }}
       onPress={() => onPress(card)}
     >
-      <EventCover event={listing} size={COVER_SIZE}>
+      <EventCover event={listing} style={isNarrow ? NARROW_COVER_STYLE : COVER_STYLE}>
         <View className="flex-1 items-start justify-between p-1.5">
           <View>{isLive(listing, now) && <LiveBadge />}</View>
-          {pinPosition && <Badge tone="cover" label={pinPosition} />}
+          {pinPosition && (
+            <Badge tone="cover" label={isNarrow ? pinPosition : `${pinPosition} here`} />
+          )}
         </View>
       </EventCover>
       <View className="flex-1 justify-between gap-1 self-stretch py-1 pr-1">

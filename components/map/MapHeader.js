@@ -16,7 +16,8 @@ export default function MapHeader({ query, isOverMap, onLayout }) {
       {isOverMap && (
         <StyledGradient
           pointerEvents="none"
-          colors={[`${background}E6`, `${background}00`]}
+          colors={[`${background}F2`, `${background}99`, `${background}00`]}
+          locations={[0, 0.7, 1]}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -82,6 +82,6 @@ export async function moveMap(page, { lat, lng }, zoom) {
   });
 }
 
-export function getCards(page, name = /./) {
+export function getCards(page, name = /,/) {
   return page.getByTestId("map-pager").getByRole("button", { name });
 }

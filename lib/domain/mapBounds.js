@@ -1,12 +1,11 @@
 import { normalizeDigits } from "./text";
 
 export const DUBAI_CENTER = { lat: 25.1972, lng: 55.2744 };
-export const DUBAI_CAMERA = { center: DUBAI_CENTER, zoom: 10 };
 
 /** Dubai Marina and Deira, the two ends of the built-up coast. */
 export const CITY_CORNERS = [
-  { lat: 25.07, lng: 55.12 },
-  { lat: 25.27, lng: 55.34 },
+  { lat: 25.09, lng: 55.14 },
+  { lat: 25.25, lng: 55.32 },
 ];
 
 // The same limits as the check constraint on the venues table. They include Hatta.

@@ -14,7 +14,7 @@ export const STREET_ZOOM = 14.5;
 const TILE_SIZE = 512;
 // Leaves room for half a pin at the sides and for the selected marker above its coordinate.
 const FRAME_MARGIN = { x: 36, y: 68 };
-const MIN_FRAME_SIZE = 48;
+const MIN_FRAME_SIZE = 96;
 
 /** Returns the position in a unit square whose origin is the north-west corner of the world. */
 function projectCoordinate({ lat, lng }) {

@@ -46,7 +46,8 @@ export function computeHomeCamera({ cards, position, viewport, bottomInset }) {
     .filter((card) => card.indexInPin === 0)
     .slice(0, HOME_PIN_COUNT)
     .map((card) => card.pin);
-  return fitCamera([position, ...nearestPins], viewport, bottomInset);
+  const surroundings = nearestPins.length > 0 ? nearestPins : CITY_CORNERS;
+  return fitCamera([position, ...surroundings], viewport, bottomInset);
 }
 
 function buildPointFeature({ lat, lng }, properties) {

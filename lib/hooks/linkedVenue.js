@@ -37,6 +37,6 @@ export function useLinkedVenue({ venueId, eventId, listings, now }) {
   if (!venue) return { link: null, error: eventQuery.error ?? venueQuery.error };
 
   const candidates = event ? [toListing(event)] : venue.events;
-  const listing = candidates.find((item) => item.status !== "cancelled" && !hasEnded(item, now));
+  const listing = candidates.find((item) => !hasEnded(item, now));
   return { link: { coordinate: venue, listing, venue }, error: null };
 }
