@@ -1,16 +1,17 @@
 import { FlashList } from "@shopify/flash-list";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import NextPageStatus, { fetchNextPageIfIdle } from "../bookings/NextPageStatus";
 import LastUpdatedNotice from "../ui/LastUpdatedNotice";
 import PullToRefresh from "../ui/PullToRefresh";
 import RequestFailedLayout from "../ui/RequestFailedLayout";
 import SkeletonBlock from "../ui/SkeletonBlock";
 import SkeletonGroup from "../ui/SkeletonGroup";
 
-function RowSkeletons({ rowCount }) {
+function RowSkeletons() {
   return (
     <SkeletonGroup>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: 6 }, (_, index) => (
         <View key={index} className="flex-row gap-3.5 py-2">
           <SkeletonBlock className="h-20 w-20 rounded-corner14" />
           <View className="flex-1 gap-2.5 pt-1">
@@ -29,15 +30,11 @@ export default function ProgrammeList({ query, renderItem, header, emptyLayout }
   if (query.isPending) {
     return (
       <View className="flex-1 overflow-hidden px-5">
-        <RowSkeletons rowCount={6} />
+        <RowSkeletons />
       </View>
     );
   }
   if (!query.data) return <RequestFailedLayout error={query.error} onRetry={query.refetch} />;
-
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
 
   const refreshControl = <PullToRefresh onRefresh={query.refetch} />;
   return (
@@ -56,9 +53,9 @@ export default function ProgrammeList({ query, renderItem, header, emptyLayout }
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
           refreshControl={refreshControl}
-          onEndReached={fetchNextPage}
+          onEndReached={() => fetchNextPageIfIdle(query)}
           ListHeaderComponent={header}
-          ListFooterComponent={query.isFetchingNextPage ? <RowSkeletons rowCount={1} /> : null}
+          ListFooterComponent={<NextPageStatus query={query} label="Show more" />}
         />
       )}
     </>

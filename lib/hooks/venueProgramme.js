@@ -14,16 +14,9 @@ import {
   fetchVenueOffers,
   updateOffer,
 } from "../api/venueOffers";
-import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
+import { PAGED_LIST_OPTIONS } from "./bookings";
 
 /** Queries and mutations for a venue's programme: the events and offers that its managers edit. */
-
-const LIST_OPTIONS = {
-  initialPageParam: undefined,
-  getNextPageParam: (page) => page.nextCursor,
-  select: (data) => data.pages.flatMap((page) => page.items),
-  ...ACCOUNT_OFFLINE_OPTIONS,
-};
 
 // An editor copies its record into a form once, so it must never start from a cached record.
 const EDITOR_OPTIONS = { gcTime: 0, staleTime: Infinity };
@@ -36,7 +29,7 @@ export function useVenueEventListQuery(venueId, view) {
   return useInfiniteQuery({
     queryKey: [...getListKey(venueId), "events", view],
     queryFn: ({ pageParam }) => fetchVenueEvents(venueId, { view, cursor: pageParam }),
-    ...LIST_OPTIONS,
+    ...PAGED_LIST_OPTIONS,
   });
 }
 
@@ -44,7 +37,7 @@ export function useVenueOfferListQuery(venueId) {
   return useInfiniteQuery({
     queryKey: [...getListKey(venueId), "offers"],
     queryFn: ({ pageParam }) => fetchVenueOffers(venueId, pageParam),
-    ...LIST_OPTIONS,
+    ...PAGED_LIST_OPTIONS,
   });
 }
 
