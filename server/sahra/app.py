@@ -2,13 +2,13 @@
 
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
-from importlib import import_module
-from pathlib import Path
 
 from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
+from sahra.accounts.router import router as accounts_router
+from sahra.bookings.router import router as bookings_router
 from sahra.core.clock import Clock
 from sahra.core.context import AppContext
 from sahra.core.database import create_engine
@@ -16,17 +16,40 @@ from sahra.core.email import EmailSender
 from sahra.core.error_handlers import add_error_handlers
 from sahra.core.jobs import Job
 from sahra.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from sahra.core.router import router as core_router
 from sahra.core.schemas import Refusal
 from sahra.core.settings import Settings
+from sahra.door.router import router as door_router
 from sahra.jobs import JOBS, schedule_jobs
+from sahra.listings.router import router as listings_router
 from sahra.notifications.push import PUSH_SENDER_KEY, PushSender
+from sahra.notifications.router import router as notifications_router
+from sahra.offers.router import router as offers_router
+from sahra.plans.router import router as plans_router
 from sahra.realtime.hub import Hub
+from sahra.realtime.router import router as realtime_router
+from sahra.redemptions.router import router as redemptions_router
+from sahra.results.router import router as results_router
+from sahra.venues.router import router as venues_router
+from sahra.workflows.account_router import router as account_workflow_router
+from sahra.workflows.event_router import router as event_workflow_router
 
-PACKAGE_DIRECTORY = Path(__file__).parent
+# Routes are matched in order, so the busiest routers come first.
 ROUTERS = [
-    import_module(f"sahra.{path.parent.name}.{path.stem}").router
-    for pattern in ("*/router.py", "workflows/*_router.py")
-    for path in sorted(PACKAGE_DIRECTORY.glob(pattern))
+    listings_router,
+    bookings_router,
+    notifications_router,
+    accounts_router,
+    account_workflow_router,
+    redemptions_router,
+    door_router,
+    plans_router,
+    venues_router,
+    offers_router,
+    event_workflow_router,
+    results_router,
+    realtime_router,
+    core_router,
 ]
 
 

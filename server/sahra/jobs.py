@@ -3,20 +3,24 @@
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
-from importlib import import_module
-from pathlib import Path
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from sahra import pruning
+from sahra.accounts import jobs as account_jobs
+from sahra.bookings import jobs as booking_jobs
 from sahra.core.context import AppContext
 from sahra.core.jobs import Job
+from sahra.notifications import jobs as notification_jobs
+from sahra.workflows import jobs as workflow_jobs
 
-JOBS: list[Job] = [
-    job
-    for path in sorted(Path(__file__).parent.glob("*/jobs.py"))
-    for job in getattr(import_module(f"sahra.{path.parent.name}.jobs"), "JOBS", [])
-] + pruning.JOBS
+JOBS = [
+    *account_jobs.JOBS,
+    *booking_jobs.JOBS,
+    *notification_jobs.JOBS,
+    *workflow_jobs.JOBS,
+    *pruning.JOBS,
+]
 
 
 @asynccontextmanager
