@@ -1,7 +1,31 @@
-import { useRealtimeConnection } from "../../lib/hooks/realtime";
+import { useEffect, useEffectEvent } from "react";
 
-/** Runs the work that belongs to no screen. Mounted once the stored session is restored. */
+import { useAdapters } from "../../lib/hooks/adapters";
+import { removeExpiredQueries } from "../../lib/hooks/queryClient";
+import { useRealtimeConnection } from "../../lib/hooks/realtime";
+import { useRequireSignIn } from "../../lib/hooks/signIn";
+import { useIsSignedIn } from "../../lib/session/account";
+import { useDoorStore } from "../../lib/session/door";
+import AccountNotifications from "../notifications/AccountNotifications";
+
+/**
+ * Runs the work that belongs to no screen. It is mounted behind the age gate, so a notification
+ * tap that launched the app is handled only after the gate.
+ */
 export default function AppServices() {
+  const { notifications } = useAdapters();
+  const isSignedIn = useIsSignedIn();
+  const isDoorMode = useDoorStore((state) => Boolean(state.doorToken));
+  const requireSignIn = useRequireSignIn();
+  const handleTap = useEffectEvent((url) => {
+    if (!isDoorMode) requireSignIn(url);
+  });
+
   useRealtimeConnection();
-  return null;
+  useEffect(() => notifications.subscribeToTaps((url) => handleTap(url)), [notifications]);
+  useEffect(() => {
+    removeExpiredQueries();
+  }, []);
+
+  return isSignedIn && !isDoorMode && <AccountNotifications onOpenUrl={requireSignIn} />;
 }

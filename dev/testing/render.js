@@ -10,10 +10,21 @@ import { saveAccount } from "../../lib/session/account";
 import { confirmAge } from "../../lib/session/age";
 import { WebSocketFake } from "../fakes/WebSocketFake";
 import { createAdapterFakes } from "./adapters";
+import { mockApi } from "./api";
 
 /** Friday 15 January 2027, 21:40 in Dubai. */
 export const TEST_NOW = "2027-01-15T21:40:00+04:00";
 export const TEST_TOKEN = "account-token";
+export const TEST_PROFILE = {
+  id: "profile-1",
+  email: "nadia@example.com",
+  displayName: "Nadia Halabi",
+  birthDate: "1994-03-14",
+  role: "guest",
+  notifyBookingUpdates: true,
+  notifyMessages: true,
+  mfaRequired: false,
+};
 
 const appStateListeners = new Set();
 
@@ -49,11 +60,20 @@ async function renderRoutes(routes, options) {
   return Object.assign(result, { adapters });
 }
 
+// A signed-in app sends these on every screen. A handler that the test added earlier wins.
+function mockAccountServiceRequests() {
+  const emptyPage = { items: [], nextCursor: null };
+  mockApi.onGet(/^\/(notifications|bookings)$/).reply(200, emptyPage);
+  mockApi.onGet(/^\/me$/).reply(200, TEST_PROFILE);
+  mockApi.onPost(/^\/(devices|notifications\/ack)$/).reply(204);
+}
+
 /**
  * Renders the whole app under fake timers.
  * @param {{ url?, now?, isAgeConfirmed?, isSignedIn?, adapters? }} options
  */
 export function renderApp(options = {}) {
+  mockAccountServiceRequests();
   return renderRoutes("./app", options);
 }
 

@@ -1,6 +1,7 @@
 import { create } from "zustand";
 
 import { acknowledgeNotifications, fetchPendingNotifications } from "../api/notifications";
+import { useAccountStore } from "../session/account";
 import { getChannel } from "./channels";
 import { addShownId, readShownIds } from "./shownIds";
 
@@ -22,6 +23,8 @@ function isInOpenChat({ kind, bookingId }) {
 /** Returns whether the user can have seen notification, on this call or an earlier one. */
 async function presentOnce(notification, { adapter, showInApp }) {
   if ((await readShownIds()).includes(notification.id)) return true;
+  const hasSignedOut = useAccountStore.getState().token === null;
+  if (hasSignedOut) return false;
 
   if (!isInOpenChat(notification)) {
     const { status } = await adapter.getPermission();

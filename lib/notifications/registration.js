@@ -14,9 +14,8 @@ async function getInstallationId() {
   return installationId;
 }
 
-/** Registers this installation with the server and returns its id, which is the push token. */
+/** Registers this installation with the server. Its random id is the push token. */
 export async function registerInstallation(adapter) {
   const pushToken = await getInstallationId();
   await registerDevice({ pushToken, platform: adapter.platform });
-  return pushToken;
 }

@@ -1,5 +1,8 @@
+import { fetchBookings } from "../api/bookings";
+import { fetchProfile } from "../api/profile";
 import { getNow, toDeviceTime } from "../api/serverClock";
 import { formatTime, getTimeZoneLabel, HOUR_MS } from "../domain/dubaiTime";
+import { useAccountStore } from "../session/account";
 import { NOTIFICATION_CHANNELS } from "./channels";
 
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
@@ -23,7 +26,7 @@ function buildReminder(booking) {
   };
 }
 
-/** Leaves exactly one scheduled reminder for each confirmed booking in bookings (soonest first). */
+/** Leaves exactly one scheduled reminder for each confirmed booking in bookings. */
 export async function reconcileReminders(adapter, bookings) {
   const confirmedBookings = bookings.filter((booking) => booking.status === "confirmed");
   const confirmedIds = new Set(confirmedBookings.map((booking) => `reminder-${booking.id}`));
@@ -32,8 +35,19 @@ export async function reconcileReminders(adapter, bookings) {
     if (!confirmedIds.has(id)) await adapter.cancelScheduled(id);
   }
 
-  const futureBookings = confirmedBookings.filter((booking) => getReminderTime(booking) > getNow());
-  for (const booking of futureBookings.slice(0, MAX_REMINDER_COUNT)) {
-    await adapter.schedule(buildReminder(booking));
+  for (const booking of confirmedBookings) {
+    if (getReminderTime(booking) > getNow()) await adapter.schedule(buildReminder(booking));
   }
+}
+
+/** Reconciles the reminders with the server's bookings; cached ones could undo a newer change. */
+export async function synchronizeReminders(adapter) {
+  const { token } = useAccountStore.getState();
+  const [profile, page] = await Promise.all([
+    fetchProfile(),
+    fetchBookings({ period: "upcoming", limit: MAX_REMINDER_COUNT }),
+  ]);
+  const hasSignedOut = useAccountStore.getState().token !== token;
+  if (hasSignedOut) return;
+  await reconcileReminders(adapter, profile.notifyBookingUpdates ? page.items : []);
 }
