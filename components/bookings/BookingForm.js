@@ -46,8 +46,9 @@ export default function BookingForm({ header, venue, event, initialPartySize, on
     mode: "onChange",
     defaultValues: getDefaultValues({ event, partySize: initialPartySize, now }),
   });
-  const { night, time, partySize, note } = useWatch({ control });
-  const { guardSheet, allowLeaving } = useUnsavedChangesGuard(note.trim() !== "");
+  const [night, time, partySize] = useWatch({ control, name: ["night", "time", "partySize"] });
+  const hasNote = useWatch({ control, name: "note", compute: (note) => note.trim() !== "" });
+  const { guardSheet, allowLeaving } = useUnsavedChangesGuard(hasNote);
   const existingBooking = mutation.data?.existingBooking;
 
   const callbacks = {

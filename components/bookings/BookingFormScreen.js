@@ -1,13 +1,16 @@
 import { Redirect, router } from "expo-router";
 import { View } from "react-native";
 
+import { getErrorMessage } from "../../lib/api/errors";
 import { parsePartySize } from "../../lib/domain/bookingForm";
 import { useEventQuery, useVenueQuery } from "../../lib/hooks/listings";
+import { useLinkPlanBooking } from "../../lib/hooks/plans";
 import DetailFallback, { hasDetail } from "../events/DetailFallback";
 import Screen from "../ui/Screen";
 import ScreenHeader from "../ui/ScreenHeader";
 import SkeletonBlock from "../ui/SkeletonBlock";
 import SkeletonGroup from "../ui/SkeletonGroup";
+import { showSnackbar } from "../ui/snackbar";
 import BookingForm from "./BookingForm";
 
 const HEADER = <ScreenHeader title="Book a table" leading="close" />;
@@ -30,12 +33,27 @@ function FormSkeleton() {
   );
 }
 
-export default function BookingFormScreen({ venueId, eventId, partySize }) {
+export default function BookingFormScreen({ venueId, eventId, partySize, planToken }) {
   const eventQuery = useEventQuery(eventId);
   const venueQuery = useVenueQuery(eventId ? undefined : venueId);
+  const planMutation = useLinkPlanBooking();
   const query = eventId ? eventQuery : venueQuery;
 
+  async function linkToPlan(bookingId) {
+    try {
+      await planMutation.mutateAsync({ token: planToken, bookingId });
+    } catch (error) {
+      showSnackbar(`Table requested, but not added to your plan. ${getErrorMessage(error)}`, {
+        tone: "negative",
+        actionLabel: "Retry",
+        onAction: () => linkToPlan(bookingId),
+        durationMs: 10_000,
+      });
+    }
+  }
+
   function openBooking(booking) {
+    if (planToken) linkToPlan(booking.id);
     router.replace(`/booking/${booking.id}`);
   }
 

@@ -88,7 +88,9 @@ export default function BookingScreenLayout({ query, side, Actions }) {
             <BookingChat booking={booking} side={side} now={now} />
           </>
         ) : (
-          <BookingPlaceholder query={query} side={side} />
+          <ScrollView contentContainerClassName="grow">
+            <BookingPlaceholder query={query} side={side} />
+          </ScrollView>
         )}
       </Screen>
     </KeyboardAvoidingView>

@@ -58,7 +58,7 @@ export default function TimeGrid({ value, onChange, error, event, night, now }) 
   return (
     <View className="gap-2">
       <FieldLabel label="Time" detail={getTimeZoneLabel(now)} />
-      <View role="radiogroup" aria-label="Time" className="-m-1 flex-row flex-wrap">
+      <View role="radiogroup" aria-label="Suggested times" className="-m-1 flex-row flex-wrap">
         {suggestions.map(({ time, isAvailable }) => (
           <TimeTile
             key={time}
