@@ -114,6 +114,26 @@ test("a guest who is made a manager mid-session is asked for the second factor",
   await expect(page.getByRole("switch", { name: /Venue mode/ })).toBeVisible();
 });
 
+test("a manager's revoked session resumes the editor after both factors", async ({
+  page,
+  api,
+  openApp,
+  queryDatabase,
+}) => {
+  await openApp("/venue/event/new", { signedInAs: LOGINS.manager });
+  await page.getByRole("textbox", { name: "Title" }).fill("Midnight Oud");
+  await page.context().setOffline(true);
+  await queryDatabase("DELETE FROM sessions");
+
+  await page.context().setOffline(false);
+  await page.getByRole("button", { name: "Email me a code" }).click();
+  await enterEmailedCode(page, api, LOGINS.manager);
+  await expect(page.getByText("m•••@example.com")).toBeVisible();
+  await enterEmailedCode(page, api, LOGINS.manager);
+
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Midnight Oud");
+});
+
 test("a revoked session leads to sign-in and back to the form, with its text", async ({
   page,
   api,

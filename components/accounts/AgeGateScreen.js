@@ -75,7 +75,7 @@ export default function AgeGateScreen() {
             />
             {!isKeyboardVisible && (
               <AppText variant="detail" color="foregroundSubtle" className="mt-2.5 text-center">
-                Free for guests. No membership, no booking fees.
+                Free for guests. No membership, no&nbsp;booking&nbsp;fees.
               </AppText>
             )}
           </View>

@@ -7,9 +7,9 @@ import FieldMessage from "../ui/FieldMessage";
 import DatePartField from "./DatePartField";
 
 const PART_PROPS = {
-  day: { label: "Day", placeholder: "DD", autoComplete: "birthdate-day", flex: 2 },
-  month: { label: "Month", placeholder: "MM", autoComplete: "birthdate-month", flex: 2 },
-  year: { label: "Year", placeholder: "YYYY", autoComplete: "birthdate-year", flex: 3 },
+  day: { label: "Day", placeholder: "DD", textContentType: "birthdateDay", flex: 2 },
+  month: { label: "Month", placeholder: "MM", textContentType: "birthdateMonth", flex: 2 },
+  year: { label: "Year", placeholder: "YYYY", textContentType: "birthdateYear", flex: 3 },
 };
 
 /** Day, month and year, bound to the `birthDate` field of a react-hook-form `form`. */

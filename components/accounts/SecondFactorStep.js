@@ -33,7 +33,7 @@ export default function SecondFactorStep({
     <View className="gap-7">
       <StepTitle
         title="Confirm it’s you"
-        message={`${REASONS[purpose]} ${sentTo ? "We sent it to" : "It comes by email."}`}
+        message={`${REASONS[purpose]}\n${sentTo ? "We sent it to" : "It comes by email."}`}
         emphasis={sentTo}
       />
       <CodeForm

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { redirectSystemPath } from "../../app/+native-intent";
-import { advanceTime, mockApi, renderApp, setAppState } from "../../dev/testing";
+import { advanceTime, mockApi, renderApp, setOnline } from "../../dev/testing";
 import {
   buildProfile,
   buildRefusal,
@@ -26,10 +26,10 @@ async function renderSignedInProfile() {
   return result;
 }
 
-async function revokeSessionInBackground() {
-  await setAppState("background");
+async function revokeSessionWhileOffline() {
+  await setOnline(false);
   mockApi.onGet("/me").reply(401, buildRefusal("not_signed_in"));
-  await setAppState("active");
+  await setOnline(true);
 }
 
 async function signInAs(profile) {
@@ -46,7 +46,7 @@ async function enterDoorMode() {
 
 test("a revoked session leads to sign-in and back", async () => {
   await renderSignedInProfile();
-  await revokeSessionInBackground();
+  await revokeSessionWhileOffline();
   expect(screen.getByLabelText("Email")).toHaveDisplayValue("nadia@example.com");
 
   await signInAs(buildProfile());
@@ -57,7 +57,7 @@ test("a revoked session leads to sign-in and back", async () => {
 
 test("another account that signs in then sees none of the previous one's data", async () => {
   await renderSignedInProfile();
-  await revokeSessionInBackground();
+  await revokeSessionWhileOffline();
 
   await signInAs(buildProfile({ id: "2", email: "omar@example.com", displayName: "Omar" }));
 
@@ -67,7 +67,7 @@ test("another account that signs in then sees none of the previous one's data", 
 
 test("closing sign-in after a revoked session signs out", async () => {
   const { adapters } = await renderSignedInProfile();
-  await revokeSessionInBackground();
+  await revokeSessionWhileOffline();
 
   await pressButton("Close");
 

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useProfileQuery } from "../../lib/hooks/account";
 import { useAdapters } from "../../lib/hooks/adapters";
 import { clearAccountData, useSignOutMutation } from "../../lib/hooks/signOut";
-import { useAccountStore } from "../../lib/session/account";
+import { stopResuming, useAccountStore } from "../../lib/session/account";
 import { saveDestination, useDestinationStore } from "../../lib/session/destination";
 import PairedDeviceEntry from "../door/PairedDeviceEntry";
 import FormScreen from "../ui/FormScreen";
@@ -44,6 +44,7 @@ export default function SignInScreen() {
   useEffect(
     () => () => {
       saveDestination(null);
+      stopResuming();
       if (useAccountStore.getState().isExpired) clearAccountData(adapters);
     },
     [adapters],

@@ -4,22 +4,24 @@ import { httpClient, setAccessToken } from "../api/client";
 import { getRefusalCode } from "../api/errors";
 
 const ACCOUNT_KEY = "sahra.account.v1";
-const SIGNED_OUT_ACCOUNT = { token: null, mfaRequired: false, isExpired: false };
+const SIGNED_OUT_ACCOUNT = { token: null, mfaRequired: false, isExpired: false, isResuming: false };
 
 /**
- * isExpired means that the server has refused the token. The token stays set while sign-in covers
- * the current screen, so that the screen keeps what was typed into it.
+ * isExpired means that the server has refused the token. isResuming lasts from then until every
+ * factor is passed again; meanwhile sign-in covers the current screen, which keeps its typed text.
  */
 export const useAccountStore = create(() => SIGNED_OUT_ACCOUNT);
 
 useAccountStore.subscribe(({ token }) => setAccessToken(token));
 
 httpClient.interceptors.response.use(undefined, (error) => {
-  const { token } = useAccountStore.getState();
+  const account = useAccountStore.getState();
   // A refusal of a door token, or of a previous session's token, says nothing about this session.
-  if (error.config?.headers.Authorization === `Bearer ${token}`) {
+  if (error.config?.headers.Authorization === `Bearer ${account.token}`) {
     const refusalCode = getRefusalCode(error);
-    if (refusalCode === "not_signed_in") useAccountStore.setState({ isExpired: true });
+    if (refusalCode === "not_signed_in") {
+      useAccountStore.setState({ isExpired: true, isResuming: canShowAccountScreens(account) });
+    }
     if (refusalCode === "mfa_required") useAccountStore.setState({ mfaRequired: true });
   }
   throw error;
@@ -31,6 +33,19 @@ export function isSignedIn({ token, mfaRequired }) {
 
 export function useIsSignedIn() {
   return useAccountStore(isSignedIn);
+}
+
+function canShowAccountScreens(account) {
+  return isSignedIn(account) || account.isResuming;
+}
+
+/** Like useIsSignedIn, but stays true while a manager resumes a session between the two factors. */
+export function useCanShowAccountScreens() {
+  return useAccountStore(canShowAccountScreens);
+}
+
+export function stopResuming() {
+  useAccountStore.setState({ isResuming: false });
 }
 
 export async function restoreAccount(secureStore) {
