@@ -1,10 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
+import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { getErrorMessage } from "../../lib/api/errors";
 import { useCurrentVenue, useManagedVenuesQuery } from "../../lib/hooks/venues";
 import ActionButton from "../ui/ActionButton";
 import EmptyLayout from "../ui/EmptyLayout";
+import LinkButton from "../ui/LinkButton";
 import { showSnackbar } from "../ui/snackbar";
 import VenueGateScreen from "./VenueGateScreen";
 import VenueSwitcher from "./VenueSwitcher";
@@ -23,6 +25,7 @@ const TEXT_BY_STATUS = {
 };
 
 export default function InactiveVenueScreen() {
+  const router = useRouter();
   const venue = useCurrentVenue();
   const { refetch } = useManagedVenuesQuery();
   const checkMutation = useMutation({
@@ -46,7 +49,8 @@ export default function InactiveVenueScreen() {
           onPress={() => checkMutation.mutate()}
           className="mt-6 min-w-[188px]"
         />
-      </EmptyLayout>
+<LinkButton label="Terms and contact details" onPress={() => router.push("/legal/terms")} className="mt-2" />
+</EmptyLayout>
     </VenueGateScreen>
   );
 }

@@ -31,13 +31,20 @@ function VenueRoom({ venueId }) {
   return null;
 }
 
-/** Selects the venue that a /venue/* link names in its venueId parameter. */
-function LinkedVenueSelection() {
+/**
+ * Selects the venue that a /venue/* link names in its venueId parameter. Without any selection it
+ * stores defaultVenueId, so that a venue linked later does not replace the one in use.
+ */
+function VenueSelection({ defaultVenueId }) {
   const { venueId } = useGlobalSearchParams();
-  const isVenueRoute = usePathname().startsWith("/venue/");
+  const linkedVenueId = usePathname().startsWith("/venue/") ? venueId : undefined;
+
   useLayoutEffect(() => {
-    if (isVenueRoute && venueId) selectVenue(venueId);
-  }, [isVenueRoute, venueId]);
+    if (linkedVenueId) selectVenue(linkedVenueId);
+  }, [linkedVenueId]);
+  useLayoutEffect(() => {
+    if (useVenueModeStore.getState().venueId === null) selectVenue(defaultVenueId);
+  }, [defaultVenueId]);
   return null;
 }
 
@@ -75,7 +82,7 @@ function CurrentVenueProvider({ children }) {
   }
   return (
     <CurrentVenueContext value={venue}>
-      <LinkedVenueSelection />
+      <VenueSelection defaultVenueId={venue.status === "active" ? venue.id : null} />
       {query.data.map(
         ({ id, status }) => status === "active" && <VenueRoom key={id} venueId={id} />,
       )}

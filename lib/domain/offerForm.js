@@ -19,13 +19,13 @@ export const OFFER_KINDS = [
     value: "set_price",
     label: "Set price",
     exampleTitle: "Set menu AED 149",
-    priceHint: "What it costs without the offer",
+    priceHint: "Without the offer",
   },
   {
     value: "percent_off",
     label: "Percent off",
     exampleTitle: "25% off food",
-    priceHint: "A typical bill, to work out the saving",
+    priceHint: "A typical bill",
   },
 ];
 

@@ -8,6 +8,8 @@ export default function EventChangesSheet({ event, changes, onConfirm, onClose }
   const [scope, setScope] = useState("single");
   const isInSeries = event.followingCount > 0;
   const isMoved = Boolean(changes?.startsAt) && event.status === "published";
+  const verb = changes?.status ? "Publish" : "Save";
+  const nights = scope === "single" ? "this night" : `${event.followingCount + 1} nights`;
 
   return (
     <ConfirmationSheet
@@ -18,7 +20,7 @@ export default function EventChangesSheet({ event, changes, onConfirm, onClose }
           ? "We’ll tell guests who have booked about the new time. Their tables stay as they are."
           : "This event repeats weekly. Cancelled nights stay cancelled."
       }
-      confirmLabel={changes?.status ? "Publish" : "Save changes"}
+      confirmLabel={isInSeries ? `${verb} ${nights}` : "Move event"}
       cancelLabel="Keep editing"
       onConfirm={() => onConfirm(scope)}
       onClose={onClose}

@@ -5,20 +5,19 @@ import { getEventKindLabel } from "../../../lib/domain/eventKinds";
 import { isLive } from "../../../lib/domain/slots";
 import { formatCount } from "../../../lib/domain/text";
 import EventCover from "../../events/EventCover";
+import LiveBadge from "../../events/LiveBadge";
 import AppText from "../../ui/AppText";
 import Badge from "../../ui/Badge";
 import IconButton from "../../ui/IconButton";
 import PressableScale from "../../ui/PressableScale";
 
-function listBadges(event, now) {
+function listBadges(event) {
   if (event.status === "cancelled") {
     return [{ label: "Cancelled", tone: "negative", icon: "close-circle" }];
   }
   const offers = event.offers.filter((offer) => offer.active);
   const offerLabel = offers.length === 1 ? offers[0].title : formatCount(offers.length, "offer");
   return [
-    event.status === "published" &&
-      isLive(event, now) && { label: "Live", tone: "brand", live: true },
     event.bookingCount > 0 && { label: formatCount(event.bookingCount, "booking"), icon: "people" },
     offers.length > 0 && { label: offerLabel, tone: "offer", icon: "pricetag" },
   ].filter(Boolean);
@@ -29,17 +28,23 @@ export default function ManagedEventItem({ event, photoUrl, now, onPress, onShow
   const details = [getEventKindLabel(event.kind), event.seriesId && "Weekly", event.performer]
     .filter(Boolean)
     .join(" · ");
-  const badges = listBadges(event, now);
+  const badges = listBadges(event);
+  const liveLabel = event.status === "published" && isLive(event, now) && "Live";
+  const labels = [event.title, times, details, liveLabel, ...badges.map(({ label }) => label)];
 
   return (
     <View className="flex-row items-start py-2">
       <PressableScale
-        aria-label={[event.title, times, details, ...badges.map(({ label }) => label)].join(", ")}
+        aria-label={labels.filter(Boolean).join(", ")}
         className="flex-1 flex-row gap-3.5"
         onPress={onPress}
       >
         <View className={event.status === "cancelled" ? "opacity-50" : "opacity-100"}>
-          <EventCover event={{ id: event.id, kind: event.kind, photoUrl }} size={84} />
+          <EventCover event={{ id: event.id, kind: event.kind, photoUrl }} size={84}>
+            {liveLabel && (
+              <LiveBadge className="absolute left-1.5 top-1.5" />
+            )}
+          </EventCover>
         </View>
         <View className="flex-1">
           <AppText variant="item" numberOfLines={2}>
@@ -53,7 +58,7 @@ export default function ManagedEventItem({ event, photoUrl, now, onPress, onShow
           </AppText>
           <View className="mt-1 flex-row flex-wrap gap-1.5">
             {badges.map((badge) => (
-              <Badge key={badge.icon ?? badge.label} {...badge} />
+              <Badge key={badge.icon} {...badge} />
             ))}
           </View>
         </View>

@@ -50,7 +50,9 @@ function UploadTile({ upload }) {
         <AppText variant="caption" color="cream" tabular>
           {percent < 100 ? `${percent}%` : "Finishing"}
         </AppText>
-        <View className="h-1 rounded-cornerFull bg-ember" style={{ width: `${percent}%` }} />
+        <View className="rounded-cornerFull bg-cream/25">
+          <View className="h-1 rounded-cornerFull bg-ember" style={{ width: `${percent}%` }} />
+        </View>
       </View>
     </View>
   );
