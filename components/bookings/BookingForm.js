@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { getFieldErrors, isTransientError } from "../../lib/api/errors";
@@ -10,13 +11,16 @@ import {
   MAX_PARTY_SIZE,
   MIN_PARTY_SIZE,
 } from "../../lib/domain/bookingForm";
-import { getDefaultNight, getDefaultTime, selectTimeForNight } from "../../lib/domain/bookingTimes";
-import { formatNightAndTime } from "../../lib/domain/dubaiTime";
+import {
+  getDefaultNight,
+  getDefaultTime,
+  selectEventForNight,
+  selectTimeForNight,
+} from "../../lib/domain/bookingTimes";
 import { useCreateBookingMutation } from "../../lib/hooks/bookings";
 import { useNow } from "../../lib/hooks/clock";
 import ActionButton from "../ui/ActionButton";
 import ActionFooter from "../ui/ActionFooter";
-import ConfirmationSheet from "../ui/ConfirmationSheet";
 import ControlledFormField from "../ui/ControlledFormField";
 import FormScreen from "../ui/FormScreen";
 import RequestFailedNotice from "../ui/RequestFailedNotice";
@@ -24,6 +28,7 @@ import Stepper from "../ui/Stepper";
 import { useUnsavedChangesGuard } from "../ui/unsavedChanges";
 import BookingFormHeading from "./BookingFormHeading";
 import NightStrip from "./NightStrip";
+import RepeatRequestSheet from "./RepeatRequestSheet";
 import TimeGrid from "./TimeGrid";
 
 const resolver = zodResolver(createBookingSchema(getNow));
@@ -33,23 +38,28 @@ function getDefaultValues({ event, partySize, now }) {
   return { night, time: getDefaultTime({ event, night, now }), partySize, note: "" };
 }
 
-function describeExistingBooking({ status, partySize, startsAt }, now) {
-  const table = `${status === "confirmed" ? "a confirmed table" : "a request"} for ${partySize}`;
-  return `You already have ${table} here that night (${formatNightAndTime(startsAt, now)}). To change it, message the venue from that booking.`;
-}
-
-export default function BookingForm({ header, venue, event, initialPartySize, onCreated }) {
+export default function BookingForm({
+  header,
+  venue,
+  linkedEvent,
+  venueEvents,
+  initialPartySize,
+  onCreated,
+}) {
   const now = useNow();
+  const scrollRef = useRef(null);
   const mutation = useCreateBookingMutation();
   const { control, formState, handleSubmit, setError, setValue } = useForm({
     resolver,
     mode: "onChange",
-    defaultValues: getDefaultValues({ event, partySize: initialPartySize, now }),
+    defaultValues: getDefaultValues({ event: linkedEvent, partySize: initialPartySize, now }),
   });
   const [night, time, partySize] = useWatch({ control, name: ["night", "time", "partySize"] });
   const hasNote = useWatch({ control, name: "note", compute: (note) => note.trim() !== "" });
   const { guardSheet, allowLeaving } = useUnsavedChangesGuard(hasNote);
-  const existingBooking = mutation.data?.existingBooking;
+  const getEvent = (eventNight) =>
+    selectEventForNight({ event: linkedEvent, venueEvents, night: eventNight });
+  const event = getEvent(night);
 
   const callbacks = {
     onSuccess({ booking }) {
@@ -63,10 +73,16 @@ export default function BookingForm({ header, venue, event, initialPartySize, on
       if (fields.note) setError("note", { message: fields.note });
     },
   };
-  const submitForm = handleSubmit((values) => {
+
+  function sendRequest(values) {
     const request = buildBookingRequest(values, { venueId: venue.id, event });
     mutation.mutate({ request, night: values.night }, callbacks);
-  });
+  }
+
+  function submitForm() {
+    // An invalid note takes the focus by itself; the time grid has no input to focus.
+    handleSubmit(sendRequest, (errors) => errors.time && scrollRef.current?.scrollTo({ y: 0 }))();
+  }
 
   function selectTime(selectedTime) {
     setValue("time", selectedTime, { shouldValidate: true });
@@ -74,7 +90,9 @@ export default function BookingForm({ header, venue, event, initialPartySize, on
 
   function selectNight(selectedNight) {
     setValue("night", selectedNight);
-    selectTime(selectTimeForNight({ time, event, night: selectedNight, now }));
+    selectTime(
+      selectTimeForNight({ time, event: getEvent(selectedNight), night: selectedNight, now }),
+    );
   }
 
   const footer = (
@@ -90,13 +108,13 @@ export default function BookingForm({ header, venue, event, initialPartySize, on
       <ActionButton
         label={`Request a table for ${partySize} at ${time}`}
         busy={mutation.isPending || Boolean(mutation.data?.booking)}
-        onPress={() => submitForm()}
+        onPress={submitForm}
       />
     </ActionFooter>
   );
 
   return (
-    <FormScreen header={header} footer={footer}>
+    <FormScreen header={header} footer={footer} scrollRef={scrollRef}>
       <BookingFormHeading venue={venue} event={event} night={night} />
       <NightStrip value={night} onChange={selectNight} now={now} />
       <TimeGrid
@@ -123,12 +141,8 @@ export default function BookingForm({ header, venue, event, initialPartySize, on
         maxCount={MAX_NOTE_LENGTH}
         multiline
       />
-      <ConfirmationSheet
-        visible={Boolean(existingBooking)}
-        title={`Request another table at ${venue.name}?`}
-        message={existingBooking && describeExistingBooking(existingBooking, now)}
-        confirmLabel="Request another table"
-        cancelLabel="Not now"
+      <RepeatRequestSheet
+        existingBooking={mutation.data?.existingBooking}
         onConfirm={() =>
           mutation.mutate({ ...mutation.variables, isRepeatConfirmed: true }, callbacks)
         }

@@ -2,11 +2,12 @@ import { View } from "react-native";
 
 import { isEventOnNight } from "../../lib/domain/bookingTimes";
 import { formatDayAndTime, formatTimeRange } from "../../lib/domain/dubaiTime";
+import { formatAddress } from "../../lib/domain/listings";
 import EventCover from "../events/EventCover";
 import AppText from "../ui/AppText";
 
 function describeSubject({ venue, event, night }) {
-  if (!event) return venue.address;
+  if (!event) return formatAddress(venue);
   if (isEventOnNight(event, night)) {
     return `${event.title} · ${formatTimeRange(event.startsAt, event.endsAt)}`;
   }

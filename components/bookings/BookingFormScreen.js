@@ -35,7 +35,7 @@ function FormSkeleton() {
 
 export default function BookingFormScreen({ venueId, eventId, partySize, planToken }) {
   const eventQuery = useEventQuery(eventId);
-  const venueQuery = useVenueQuery(eventId ? undefined : venueId);
+  const venueQuery = useVenueQuery(eventQuery.data?.venue.id ?? venueId);
   const planMutation = useLinkPlanBooking();
   const query = eventId ? eventQuery : venueQuery;
 
@@ -71,7 +71,8 @@ export default function BookingFormScreen({ venueId, eventId, partySize, planTok
     <BookingForm
       header={HEADER}
       venue={eventId ? query.data.venue : query.data}
-      event={eventQuery.data}
+      linkedEvent={eventQuery.data}
+      venueEvents={venueQuery.data?.events ?? []}
       initialPartySize={parsePartySize(partySize)}
       onCreated={openBooking}
     />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { getDisplayStatus, listProgressSteps, STATUS_LABELS } from "../../lib/domain/bookingStatus";
+import { listProgressSteps, STATUS_LABELS } from "../../lib/domain/bookingStatus";
 import { formatDate, formatTime, getDubaiDate } from "../../lib/domain/dubaiTime";
 import { usePalette } from "../../lib/theme/palette";
 import AppText from "../ui/AppText";
@@ -55,10 +55,9 @@ function getAlignment(index, stepCount) {
 
 export default function BookingProgress({ booking, now }) {
   const steps = listProgressSteps(booking, now);
-  const statusLabel = STATUS_LABELS[getDisplayStatus(booking, now)];
 
   return (
-    <View accessible role="img" aria-label={`Status: ${statusLabel}`} className="gap-1.5">
+    <View className="gap-1.5">
       <View className="flex-row items-center">
         {steps.flatMap((step, index) => [
           index > 0 && (

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { formatBookingNight } from "../../lib/domain/bookingLabels";
 import { getDisplayStatus, STATUS_LABELS } from "../../lib/domain/bookingStatus";
 import { formatCount } from "../../lib/domain/text";
+import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
@@ -35,6 +36,11 @@ export default function VenueBookingCard({ booking, now }) {
     >
       <View className="flex-1">
         <VenueBookingSummary booking={booking} detail={detail} now={now}>
+          {booking.status === "confirmed" && Boolean(booking.note) && (
+            <AppText variant="detail" color="foregroundSubtle" numberOfLines={2}>
+              “{booking.note}”
+            </AppText>
+          )}
           {(hasStatusBadge || unreadLabel) && (
             <View className="mt-1 flex-row flex-wrap gap-1.5">
               {hasStatusBadge && <BookingStatusBadge booking={booking} />}

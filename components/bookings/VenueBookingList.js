@@ -7,11 +7,11 @@ import { useVenueBookingsQuery } from "../../lib/hooks/venueBookings";
 import ReconnectNotice from "../realtime/ReconnectNotice";
 import EmptyLayout from "../ui/EmptyLayout";
 import LastUpdatedNotice from "../ui/LastUpdatedNotice";
+import NextPageStatus, { fetchNextPageIfIdle } from "../ui/NextPageStatus";
 import PullToRefresh from "../ui/PullToRefresh";
 import RequestFailedLayout from "../ui/RequestFailedLayout";
 import SkeletonBlock from "../ui/SkeletonBlock";
 import SkeletonGroup from "../ui/SkeletonGroup";
-import NextPageStatus, { fetchNextPageIfIdle } from "./NextPageStatus";
 import RequestCard from "./RequestCard";
 import VenueBookingCard from "./VenueBookingCard";
 

@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useMemo, useRef } from "react";
 import { FlatList } from "react-native";
 
+import { getDisplayStatus } from "../../lib/domain/bookingStatus";
 import { buildThreadItems } from "../../lib/domain/bookingThread";
 import { useIsAppActive } from "../../lib/hooks/appState";
 import {
@@ -12,7 +13,7 @@ import {
 } from "../../lib/hooks/messages";
 import { useIsOnline } from "../../lib/hooks/network";
 import { useMutedBookingChat } from "../../lib/hooks/notifications";
-import NextPageStatus, { fetchNextPageIfIdle } from "../bookings/NextPageStatus";
+import NextPageStatus, { fetchNextPageIfIdle } from "../ui/NextPageStatus";
 import AppText from "../ui/AppText";
 import RequestFailedNotice from "../ui/RequestFailedNotice";
 import SkeletonBlock from "../ui/SkeletonBlock";
@@ -23,7 +24,7 @@ import ThreadItem from "./ThreadItem";
 const NO_MESSAGES = [];
 
 /** Shown after the newest message: the query's state, or what to do in an empty chat. */
-function ThreadStatus({ query, booking, side }) {
+function ThreadStatus({ query, booking, side, now }) {
   const isOnline = useIsOnline();
   if (query.isPending) {
     return (
@@ -36,7 +37,8 @@ function ThreadStatus({ query, booking, side }) {
   if (query.isLoadingError || (query.isRefetchError && isOnline)) {
     return <RequestFailedNotice error={query.error} onRetry={query.refetch} />;
   }
-  if (query.data.length > 0 || booking.status !== "requested") return null;
+  const hasMessages = query.data.length > 0 || (side === "venue" && booking.note !== "");
+  if (hasMessages || getDisplayStatus(booking, now) !== "requested") return null;
   return (
     <AppText variant="detail" color="foregroundSubtle" className="px-6 py-2 text-center">
       {side === "guest"
@@ -74,6 +76,7 @@ export default function BookingChat({ booking, side, now }) {
         ref={listRef}
         inverted
         aria-label="Messages"
+        tabIndex={0}
         data={items}
         renderItem={({ item }) => (
           <ThreadItem item={item} booking={booking} side={side} now={now} onRetry={retryMessage} />
@@ -82,9 +85,11 @@ export default function BookingChat({ booking, side, now }) {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         className="flex-1"
-        contentContainerClassName="grow justify-end gap-2.5 px-5 py-1.5"
+        contentContainerClassName="grow justify-end gap-2.5 px-5 pb-1 pt-1"
         onEndReached={() => fetchNextPageIfIdle(messagesQuery)}
-        ListHeaderComponent={<ThreadStatus query={messagesQuery} booking={booking} side={side} />}
+        ListHeaderComponent={
+          <ThreadStatus query={messagesQuery} booking={booking} side={side} now={now} />
+        }
         ListFooterComponent={<NextPageStatus query={messagesQuery} label="Show older messages" />}
       />
       <ChatFooter booking={booking} side={side} onSend={sendAndScroll} />

@@ -11,6 +11,7 @@ import FieldMessage from "../ui/FieldMessage";
 import IconButton from "../ui/IconButton";
 
 const COUNTER_THRESHOLD = 900;
+const MAX_PLACEHOLDER_NAME_LENGTH = 16;
 const MIN_INPUT_HEIGHT = 46;
 
 /** The message field. Its text is kept under `chatKey` when the user leaves the screen. */
@@ -40,7 +41,11 @@ export default function MessageComposer({ chatKey, recipientName, onSend }) {
           multiline
           aria-label={`Message ${recipientName}`}
           aria-invalid={isTooLong}
-          placeholder={`Message ${recipientName}`}
+          placeholder={
+            recipientName.length > MAX_PLACEHOLDER_NAME_LENGTH
+              ? "Message"
+              : `Message ${recipientName}`
+          }
           value={draft}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={1.6}
@@ -74,8 +79,10 @@ export default function MessageComposer({ chatKey, recipientName, onSend }) {
 
 const styles = StyleSheet.create({
   input: {
-    ...getTextStyle("item", 500),
+    ...getTextStyle("paragraph"),
     flex: 1,
+    minWidth: 0,
+    fieldSizing: "content",
     minHeight: MIN_INPUT_HEIGHT,
     maxHeight: 132,
     paddingHorizontal: 16,

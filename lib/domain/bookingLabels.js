@@ -34,7 +34,7 @@ export function getBookingCover({ event, venue }) {
   return { id: (event ?? venue).id, kind: event?.kind, photoUrl: venue.photoUrl };
 }
 
-/** Returns the name of the participant opposite side. */
+/** Returns the name of the participant opposite side: the venue's, or the guest's first. */
 export function getCounterpartName(booking, side) {
-  return side === "guest" ? booking.venue.name : booking.guestName;
+  return side === "guest" ? booking.venue.name : getFirstName(booking.guestName);
 }

@@ -49,6 +49,13 @@ export function isEventOnNight(event, night) {
   );
 }
 
+/** Returns the event of venueEvents that repeats event on night, otherwise event itself. */
+export function selectEventForNight({ event, venueEvents, night }) {
+  if (!event || isEventOnNight(event, night)) return event;
+  const isRepetition = (other) => other.title === event.title && isEventOnNight(other, night);
+  return venueEvents.find(isRepetition) ?? event;
+}
+
 function listSlots(start, end) {
   const slotCount = Math.max(0, Math.ceil((end - start) / SLOT_INTERVAL_MS));
   return Array.from({ length: slotCount }, (_, index) => start + index * SLOT_INTERVAL_MS);

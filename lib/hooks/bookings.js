@@ -5,15 +5,10 @@ import { useRef } from "react";
 import { createBooking, fetchBooking, fetchBookings, updateBooking } from "../api/bookings";
 import { useIsSignedIn } from "../session/account";
 import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
+import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame } from "./realtime";
 
-/** The query options of a keyset-paged list whose `data` is the flat array of its items. */
-export const PAGED_LIST_OPTIONS = {
-  ...ACCOUNT_OFFLINE_OPTIONS,
-  initialPageParam: null,
-  getNextPageParam: (page) => page.nextCursor,
-  select: (data) => data.pages.flatMap((page) => page.items),
-};
+export { PAGED_LIST_OPTIONS, refreshQueries };
 
 export const REQUEST_COUNTS_KEY = ["bookings", "requestCounts"];
 export const getBookingKey = (bookingId) => ["bookings", "detail", bookingId];
@@ -22,15 +17,6 @@ export const getBookingKey = (bookingId) => ["bookings", "detail", bookingId];
 export const buildListFilter = (side) => ({
   predicate: (query) => query.meta?.bookingSide === side,
 });
-
-/**
- * Refetches the matching queries. Invalidation alone would reuse a first fetch that is still in
- * flight, whose response may predate the change.
- */
-export async function refreshQueries(queryClient, filters) {
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
-}
 
 /** Refetches queryKey after each change to a booking's status or unread count. */
 export function useBookingListRefresh(queryKey) {

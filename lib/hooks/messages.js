@@ -13,7 +13,8 @@ import {
   setMessageDelivery,
   useUnsentMessageStore,
 } from "../session/chatDrafts";
-import { buildListFilter, getBookingKey, PAGED_LIST_OPTIONS, refreshQueries } from "./bookings";
+import { buildListFilter, getBookingKey } from "./bookings";
+import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame, useRealtimeRoom } from "./realtime";
 
 const getMessagesKey = (bookingId) => ["bookings", "messages", bookingId];

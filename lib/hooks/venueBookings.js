@@ -2,12 +2,8 @@ import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-quer
 
 import { fetchRequestCounts, fetchVenueBookings } from "../api/bookings";
 import { MINUTE_MS } from "../domain/dubaiTime";
-import {
-  PAGED_LIST_OPTIONS,
-  refreshQueries,
-  REQUEST_COUNTS_KEY,
-  useBookingListRefresh,
-} from "./bookings";
+import { REQUEST_COUNTS_KEY, useBookingListRefresh } from "./bookings";
+import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame } from "./realtime";
 
 const NO_COUNTS = {};

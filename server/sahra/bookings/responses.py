@@ -29,6 +29,7 @@ def select_booking_columns(bookings: FromClause) -> BookingSelect:
             Profile.display_name.label("guest_name"),
             Venue.name.label("venue_name"),
             Venue.address.label("venue_address"),
+            Venue.district.label("venue_district"),
             Venue.photos[1].label("venue_photo_url"),
             Venue.status.label("venue_status"),
             Event.title.label("event_title"),
@@ -110,6 +111,7 @@ def build_booking_response(row: BookingRow) -> BookingResponse:
         "id": row.venue_id,
         "name": row.venue_name,
         "address": row.venue_address,
+        "district": row.venue_district,
         "photo_url": row.venue_photo_url,
     }
     event = {

@@ -74,6 +74,7 @@ class BookedVenue(ApiModel):
     id: UUID
     name: str
     address: str
+    district: str
     photo_url: str | None
 
 

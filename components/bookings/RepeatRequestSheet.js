@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+
+import ConfirmationSheet from "../ui/ConfirmationSheet";
+import LinkButton from "../ui/LinkButton";
+
+function describeExistingBooking({ status, partySize, time }) {
+  const table = status === "confirmed" ? "a confirmed table" : "a request";
+  return `You already have ${table} for ${partySize} at ${time} that night. To change it, message the venue from that booking.`;
+}
+
+/** Asks before a second request at the venue and on the night of `existingBooking`. */
+export default function RepeatRequestSheet({ existingBooking, onConfirm, onClose }) {
+  function openExistingBooking() {
+    onClose();
+    router.push(`/booking/${existingBooking.id}`);
+  }
+
+  return (
+    <ConfirmationSheet
+      visible={Boolean(existingBooking)}
+      title={existingBooking && `Request another table at ${existingBooking.venue.name}?`}
+      message={existingBooking && describeExistingBooking(existingBooking)}
+      confirmLabel="Request another table"
+      cancelLabel="Not now"
+      onConfirm={onConfirm}
+      onClose={onClose}
+    >
+      <LinkButton
+        label="Open that booking"
+        className="-my-2 self-start"
+        onPress={openExistingBooking}
+      />
+    </ConfirmationSheet>
+  );
+}
