@@ -57,6 +57,7 @@ class ServerProcess:
         self.url = f"http://{LOOPBACK_HOST}:{self.port}"
         self.log_path = log_path
         self._command: Sequence[str] = [sys.executable, "-m", module, "--port", str(self.port)]
+        self._process: asyncio.subprocess.Process | None = None
         self._environment = {
             **{name: value for name, value in os.environ.items() if not name.startswith("SMTP_")},
             "DATABASE_URL": database_url,
@@ -70,6 +71,7 @@ class ServerProcess:
 
     @property
     def pid(self) -> int:
+        assert self._process, "the process was never started"
         return self._process.pid
 
     async def start(self) -> None:
@@ -95,6 +97,6 @@ class ServerProcess:
         raise RuntimeError(f"server exited at startup:\n{self.log_path.read_text()}")
 
     async def kill(self) -> None:
-        if self._process.returncode is None:
+        if self._process and self._process.returncode is None:
             self._process.kill()
-        await self._process.wait()
+            await self._process.wait()

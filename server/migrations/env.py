@@ -24,7 +24,7 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def migrate_database(database_url: str) -> None:
-    engine = create_engine(database_url, pool_size=1)
+    engine = create_engine(database_url, pool_size=1, command_timeout=None)
     try:
         async with engine.connect() as connection:
             await connection.run_sync(run_migrations)

@@ -79,6 +79,7 @@ def create_app(
         version="1.0.0",
         lifespan=run_background_tasks,
         openapi_url=None,
+        redirect_slashes=False,
         responses={"4XX": {"model": Refusal, "description": "The request was refused."}},
         generate_unique_id_function=lambda route: route.name,
     )

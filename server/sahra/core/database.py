@@ -16,6 +16,8 @@ from sahra.core.errors import ServiceUnavailableError
 
 CONNECT_TIMEOUT_SECONDS = 2
 POOL_TIMEOUT_SECONDS = 5
+# Bounds the wait for a lock, and for a server that stops answering without closing its sockets.
+COMMAND_TIMEOUT_SECONDS = 15
 # JIT compilation costs more than it saves on short queries.
 SERVER_SETTINGS = {"application_name": "sahra", "timezone": "UTC", "jit": "off"}
 # SQLSTATE classes: connection exception, deadlock, insufficient resources, operator intervention.
@@ -51,20 +53,27 @@ def compile_enum_as_text(*_arguments: object, **_options: object) -> str:
     return "TEXT"
 
 
-async def open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
+async def open_connection(
+    database_url: str, command_timeout: float | None = None
+) -> "asyncpg.Connection[asyncpg.Record]":
     try:
         return await asyncpg.connect(
-            database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings=SERVER_SETTINGS
+            database_url,
+            timeout=CONNECT_TIMEOUT_SECONDS,
+            command_timeout=command_timeout,
+            server_settings=SERVER_SETTINGS,
         )
     except (OSError, asyncpg.PostgresError) as error:
-        raise ServiceUnavailableError(f"cannot connect to PostgreSQL: {error}") from error
+        raise ServiceUnavailableError(f"cannot connect to PostgreSQL: {error!r}") from error
 
 
-def create_engine(database_url: str, pool_size: int) -> AsyncEngine:
+def create_engine(
+    database_url: str, pool_size: int, command_timeout: float | None = COMMAND_TIMEOUT_SECONDS
+) -> AsyncEngine:
     # asyncpg parses `database_url` itself, so libpq parameters such as sslmode work.
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(open_connection, database_url),
+        async_creator=partial(open_connection, database_url, command_timeout),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -78,4 +87,4 @@ def is_transient_database_error(error: Exception) -> bool:
     if isinstance(error, exc.DBAPIError):
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
         return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES)
-    return isinstance(error, exc.TimeoutError | ConnectionError)
+    return isinstance(error, exc.TimeoutError | TimeoutError | ConnectionError)

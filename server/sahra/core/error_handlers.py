@@ -71,6 +71,7 @@ def add_error_handlers(app: FastAPI) -> None:
         RequestValidationError,
         HTTPException,
         SQLAlchemyError,
+        TimeoutError,
         ConnectionError,
         Exception,
     ):
