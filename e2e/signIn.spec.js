@@ -30,6 +30,23 @@ test("acceptance check 3: booking signed out opens sign-in, then the booking for
   await expect(page.getByRole("button", { name: "Book a table" })).toBeVisible();
 });
 
+test("signing in to add to a plan returns to the same event screen", async ({
+  page,
+  api,
+  openApp,
+}) => {
+  await openApp("/");
+  await page.getByRole("button", { name: /^Oud After Dark/ }).click();
+  await page.getByRole("button", { name: "Add to a plan" }).click();
+
+  await signInThroughUi(page, api, LOGINS.guest);
+
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.getByRole("button", { name: "Dismiss" }).click({ position: { x: 10, y: 10 } });
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByRole("tab", { name: "Weekend" })).toBeVisible();
+});
+
 test("a new guest passes the gate, signs up and requests a table for 4", async ({
   page,
   api,

@@ -57,7 +57,7 @@ test("a malformed address is corrected without a request", async () => {
   await submitEmail("nadia@example");
 
   expect(screen.getByText("Enter an email address like name@example.com.")).toBeVisible();
-  expect(mockApi.history.post).toEqual([]);
+  expect(listRequestBodies("/auth/email")).toEqual([]);
 });
 
 test("an SMTP outage is shown, and Retry sends the typed address", async () => {

@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sahra.accounts.codes import delete_codes
 from sahra.accounts.models import PURGED_DISPLAY_NAME, AccountSession, Profile
 from sahra.accounts.schemas import ProfileUpdateRequest
-from sahra.accounts.sessions import Account
 from sahra.core.settings import Settings
 
 
@@ -17,11 +16,10 @@ def update_profile(profile: Profile, request: ProfileUpdateRequest) -> None:
 
 
 async def deactivate_profile(
-    session: AsyncSession, settings: Settings, *, account: Account, now: datetime
+    session: AsyncSession, settings: Settings, *, profile_id: UUID, email: str, now: datetime
 ) -> None:
     """Release the email address and end every session. The purge job erases the rest."""
-    profile_id = account.profile.id
-    await delete_codes(session, settings, email=account.email)
+    await delete_codes(session, settings, email=email)
     await session.execute(
         update(Profile)
         .where(Profile.id == profile_id)

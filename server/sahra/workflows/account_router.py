@@ -11,4 +11,6 @@ router = APIRouter(tags=["accounts"])
 async def delete_profile(
     account: CurrentAccount, session: DatabaseSession, settings: AppSettings, now: Now
 ) -> None:
-    await delete_account(session, settings, account=account, now=now)
+    await delete_account(
+        session, settings, profile_id=account.profile.id, email=account.email, now=now
+    )

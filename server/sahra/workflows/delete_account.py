@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.accounts.models import Profile
 from sahra.accounts.profiles import anonymize_profile, deactivate_profile
-from sahra.accounts.sessions import Account
 from sahra.bookings import purge as bookings
 from sahra.core.context import AppContext
 from sahra.core.settings import Settings
@@ -25,13 +24,23 @@ PURGED_PACKAGES = (notifications, bookings, plans, redemptions, door, venues)
 
 
 async def delete_account(
-    session: AsyncSession, settings: Settings, *, account: Account, now: datetime
+    session: AsyncSession, settings: Settings, *, profile_id: UUID, email: str, now: datetime
 ) -> None:
-    profile_id = account.profile.id
     await bookings.cancel_open_bookings(session, profile_id, now)
     await plans.close_open_plans(session, profile_id, now)
     await venues.purge_profile_data(session, profile_id)
-    await deactivate_profile(session, settings, account=account, now=now)
+    await deactivate_profile(session, settings, profile_id=profile_id, email=email, now=now)
+
+
+async def delete_account_by_email(context: AppContext, email: str) -> bool:
+    """Delete the account of the normalized email. Return False when there is none."""
+    async with context.session_factory.begin() as session:
+        profile_id = await session.scalar(select(Profile.id).where(Profile.email == email))
+        if profile_id is None:
+            return False
+        now = context.clock.get_now()
+        await delete_account(session, context.settings, profile_id=profile_id, email=email, now=now)
+    return True
 
 
 async def purge_deleted_accounts(context: AppContext) -> None:

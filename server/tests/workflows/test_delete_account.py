@@ -1,11 +1,16 @@
-from datetime import timedelta
+import asyncio
+import os
+import sys
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import func, select
 
+from dev.settings import SERVER_DIRECTORY
 from sahra.bookings.models import BookingStatus
 from sahra.plans.models import PlanStatus
 from sahra.venues.models import VenueMember
+from sahra.workflows.delete_account import delete_account_by_email
 
 
 @pytest.fixture
@@ -15,6 +20,30 @@ def delete_guest(client, guest_headers):
         assert response.status_code == 204, response.text
 
     return delete
+
+
+@pytest.fixture
+def run_deletion_command(settings):
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "PUBLIC_URL": settings.public_url,
+        "SMTP_HOST": "localhost",
+        "SMTP_FROM": "hello@example.com",
+    }
+
+    async def run(email):
+        process = await asyncio.create_subprocess_exec(
+            sys.executable,
+            "-m",
+            "sahra.delete_account",
+            email,
+            cwd=SERVER_DIRECTORY,
+            env=environment,
+        )
+        return await process.wait()
+
+    return run
 
 
 async def test_deletion_records_its_time(delete_guest, guest, session, clock):
@@ -30,6 +59,15 @@ async def test_deletion_ends_every_session(delete_guest, client, guest, create_a
     await delete_guest()
 
     assert (await client.get("/me", headers=other_headers)).status_code == 401
+
+
+async def test_deletion_closes_an_open_socket(delete_guest, guest_headers, open_socket):
+    socket = await open_socket(guest_headers["Authorization"])
+    await delete_guest()
+
+    await socket.send_frame(type="ping")
+
+    assert await socket.receive_close_code() == 4401
 
 
 async def test_deletion_removes_the_email_address_at_once(
@@ -92,3 +130,24 @@ async def test_deletion_of_a_manager_ends_membership_and_door_access(client, doo
 
     assert await session.scalar(select(func.count()).select_from(VenueMember)) == 0
     assert (await client.get("/door/bookings", headers=door.headers)).status_code == 401
+
+
+async def test_command_deletes_the_account_of_an_address(
+    run_deletion_command, guest, manager, create_booking, session
+):
+    booking = await create_booking(
+        manager.venue, guest, starts_at=datetime.now(UTC) + timedelta(days=1)
+    )
+
+    exit_code = await run_deletion_command(f" {guest.email.upper()}")
+
+    await session.refresh(guest)
+    await session.refresh(booking)
+    assert (exit_code, guest.email, booking.status) == (0, None, BookingStatus.CANCELLED)
+
+
+async def test_unknown_address_deletes_nothing(context, guest, session):
+    is_deleted = await delete_account_by_email(context, "unknown@example.com")
+
+    await session.refresh(guest)
+    assert (is_deleted, guest.deleted_requested_at) == (False, None)
