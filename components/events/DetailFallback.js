@@ -29,7 +29,7 @@ export function hasDetail(query) {
 function HeroSkeleton() {
   return (
     <SkeletonGroup>
-      <SkeletonBlock style={{ height: HEADER_HEIGHT }} />
+      <View className="bg-inkMuted" style={{ height: HEADER_HEIGHT }} />
       <View className="gap-3 p-5">
         <SkeletonBlock className="h-4 w-48 rounded-corner7" />
         <SkeletonBlock className="mb-3 h-3 w-36 rounded-corner7" />

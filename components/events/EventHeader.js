@@ -18,20 +18,25 @@ const TEXT_MAROON = "rgba(58, 10, 8, 0.8)";
 
 function PhotoPager({ cover, photos, onPageChange }) {
   const { width: windowWidth } = useWindowDimensions();
-  const [pageWidth, setPageWidth] = useState(windowWidth);
+  const [pageSize, setPageSize] = useState({ width: windowWidth, height: HEADER_HEIGHT });
   const photoUrls = photos.length > 0 ? photos : [null];
+
+  function resizePages({ nativeEvent: { layout } }) {
+    if (layout.width > 0) setPageSize({ width: layout.width, height: layout.height });
+  }
 
   return (
     <ScrollView
       horizontal
       pagingEnabled
       testID="photo-pager"
+      tabIndex={photos.length > 1 ? 0 : -1}
       scrollEnabled={photos.length > 1}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={50}
-      onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width || windowWidth)}
+      onLayout={resizePages}
       onScroll={({ nativeEvent }) =>
-        onPageChange(Math.round(nativeEvent.contentOffset.x / pageWidth))
+        onPageChange(Math.round(nativeEvent.contentOffset.x / pageSize.width))
       }
       className="absolute inset-0"
     >
@@ -41,7 +46,7 @@ function PhotoPager({ cover, photos, onPageChange }) {
           event={{ ...cover, photoUrl }}
           photoSize="hero"
           radius={0}
-          style={{ width: pageWidth }}
+          style={pageSize}
         />
       ))}
     </ScrollView>

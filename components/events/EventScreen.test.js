@@ -85,7 +85,7 @@ test("a cancelled event shows the server's reason", async () => {
 test("photos page sideways", async () => {
   await renderEvent({ venue: buildPublicVenue({ photos: ["/photos/1", "/photos/2"] }) });
   const pager = screen.getByTestId("photo-pager");
-  fireEvent(pager, "layout", { nativeEvent: { layout: { width: 390 } } });
+  fireEvent(pager, "layout", { nativeEvent: { layout: { width: 390, height: 366 } } });
 
   fireEvent.scroll(pager, { nativeEvent: { contentOffset: { x: 390, y: 0 } } });
 

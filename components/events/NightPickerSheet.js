@@ -48,7 +48,7 @@ function NightCalendar({ selectedNight, onSelect }) {
   const nights = listBrowsableNights(useNow());
 
   return (
-    <View role="radiogroup" aria-label="Night" className="-mx-3.5 gap-3">
+    <View role="radiogroup" aria-label="Night" className="w-full max-w-[354px] gap-3">
       <View aria-hidden className="flex-row">
         {WEEKDAY_LABELS.map((label) => (
           <AppText
@@ -64,7 +64,7 @@ function NightCalendar({ selectedNight, onSelect }) {
       </View>
       {buildCalendarMonths(nights).map(({ title, weeks }) => (
         <View key={title}>
-          <AppText variant="label" className="mb-1.5 px-3.5">
+          <AppText variant="label" className="mb-1.5 px-1">
             {title}
           </AppText>
           {weeks.map((week) => (
@@ -93,7 +93,10 @@ function NightCalendar({ selectedNight, onSelect }) {
 export default function NightPickerSheet({ visible, selectedNight, onSelect, onClose }) {
   return (
     <BottomSheet visible={visible} title="Pick a night" onClose={onClose}>
-      <NightCalendar selectedNight={selectedNight} onSelect={onSelect} />
+      {/* On a 320 pt screen the grid extends into the margin to keep 44 pt cells. */}
+      <View className="-mx-3.5 items-center">
+        <NightCalendar selectedNight={selectedNight} onSelect={onSelect} />
+      </View>
     </BottomSheet>
   );
 }

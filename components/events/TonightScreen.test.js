@@ -32,7 +32,7 @@ async function press(role, name) {
   await advanceTime(10);
 }
 
-function mockListings(tonightListings = [LIVE_LISTING, LATER_LISTING]) {
+function mockListings(tonightListings = [LATER_LISTING, LIVE_LISTING]) {
   mockApi.onGet("/events").reply(({ params }) => {
     const extraListings = params.slot === "weekend" ? [SATURDAY_LISTING] : [];
     return [200, buildPage([...tonightListings, ...extraListings])];

@@ -1,3 +1,4 @@
+import { sortByStartTime } from "../domain/slots";
 import { httpClient } from "./client";
 
 /** @typedef {import("./schema").components["schemas"]} Schemas */
@@ -10,7 +11,7 @@ import { httpClient } from "./client";
 export async function fetchSlotListings(slot) {
   const params = slot === "tonight" ? { slot, includeLive: true } : { slot };
   const response = await httpClient.get("/events", { params });
-  return response.data.items;
+  return sortByStartTime(response.data.items);
 }
 
 /**
@@ -19,7 +20,7 @@ export async function fetchSlotListings(slot) {
  */
 export async function fetchNightListings(night) {
   const response = await httpClient.get("/events", { params: { night } });
-  return response.data.items;
+  return sortByStartTime(response.data.items);
 }
 
 /** @returns {Promise<Schemas["EventDetail"]>} */

@@ -54,6 +54,13 @@ export function filterByKinds(listings, kinds) {
   return kinds.length === 0 ? listings : listings.filter(({ kind }) => kinds.includes(kind));
 }
 
+export function sortByStartTime(listings) {
+  return listings
+    .map((listing) => ({ listing, startTime: Date.parse(listing.startsAt) }))
+    .sort((first, second) => first.startTime - second.startTime)
+    .map(({ listing }) => listing);
+}
+
 /** Splits listings, which must be sorted by startsAt, into one group per night. */
 export function groupByNight(listings) {
   const groups = [];

@@ -59,7 +59,8 @@ SELECT_LISTINGS = (
     .join(Venue)
     .outerjoin(FIRST_OFFER, true())
     .where(Event.status == EventStatus.PUBLISHED, Venue.status == VenueStatus.ACTIVE)
-    .order_by(Event.starts_at, Venue.name, Event.id)
+    # Adjacent rows share their venue's fields, which gzip then stores once. The app sorts by time.
+    .order_by(Venue.name, Venue.id, Event.starts_at, Event.id)
 )
 
 

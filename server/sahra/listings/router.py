@@ -48,7 +48,7 @@ async def list_public_events(
     kind: EventKind | None = None,
     include_live: Annotated[bool, Query(alias="includeLive")] = False,
 ) -> Response:
-    """All listings of a slot (tonight by default) or a night, by start time, in one page.
+    """All listings of a slot (tonight by default) or a night, by venue and start, in one page.
 
     `includeLive` adds the events that are running now.
     """

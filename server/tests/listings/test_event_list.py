@@ -48,11 +48,14 @@ async def test_listing_matches_the_published_schema(client, create_event):
     assert Listing.model_validate(item).model_dump(mode="json") == item
 
 
-async def test_listings_are_sorted_by_start_time(client, clock, create_event):
-    await create_event(title="Second", starts_at=clock.get_now() + 2 * HOUR)
-    await create_event(title="First", starts_at=clock.get_now() + HOUR)
+async def test_listings_are_sorted_by_venue_then_start(client, clock, create_venue, create_event):
+    now = clock.get_now()
+    venue = await create_venue(name="Copper Heron")
+    await create_event(await create_venue(name="Ninth Dune"), title="Third", starts_at=now + HOUR)
+    await create_event(venue, title="Second", starts_at=now + 3 * HOUR)
+    await create_event(venue, title="First", starts_at=now + 2 * HOUR)
 
-    assert [item["title"] for item in await fetch_items(client)] == ["First", "Second"]
+    assert [item["title"] for item in await fetch_items(client)] == ["First", "Second", "Third"]
 
 
 @pytest.mark.parametrize("kind", ["live_music", "dj", "ladies_night", "brunch"])
