@@ -26,7 +26,11 @@ export default function MyNightsRow({ row, onExpand }) {
       );
     case "expander":
       return (
-        <LinkButton label={row.label} className="mx-5" onPress={() => onExpand(row.listName)} />
+        <LinkButton
+          label={row.label}
+          className="mx-5 -mt-2"
+          onPress={() => onExpand(row.listName)}
+        />
       );
     default:
       return (

@@ -19,8 +19,8 @@ export default function MyNightsScreen() {
       ) : (
         <ScrollView contentContainerClassName="grow">
           <SignInPrompt
-            title="Your nights, all in one place"
-            message="Sign in to keep your tables, your plans with friends and what you’ve saved."
+            title="Keep your nights here"
+            message="Sign in to see your tables, your plans with friends and what you’ve saved."
           >
             <LinkButton
               label="See what’s on tonight"

@@ -28,7 +28,7 @@ export default function PickWinnerSheet({ plan, visible, onClose }) {
     <ConfirmationSheet
       visible={visible}
       title="Pick the winner"
-      message="This closes the vote, and we’ll tell everyone in the plan."
+      message="This closes the vote. We’ll tell everyone."
       confirmLabel={`Go with ${winner.event.title}`}
       cancelLabel="Keep voting"
       busy={mutation.isPending}

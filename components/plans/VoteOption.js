@@ -25,7 +25,7 @@ function OptionCover({ event, isUnavailable }) {
       <EventCover event={event} style={[styles.cover, isUnavailable && styles.dimmed]} />
       {!isUnavailable && (
         <View className="absolute bottom-1.5 left-1.5 rounded-cornerFull bg-night p-0.5">
-          <Icon name="information-circle-outline" size={20} color="cream" />
+          <Icon name="information" size={20} color="cream" />
         </View>
       )}
     </PressableScale>

@@ -1,6 +1,8 @@
+import { useContext } from "react";
 import { ActivityIndicator, View } from "react-native";
 
 import { usePalette } from "../../lib/theme/palette";
+import { FooterButtonContext } from "./ActionFooter";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import PressableScale from "./PressableScale";
@@ -30,13 +32,15 @@ export default function ActionButton({
   const palette = usePalette();
   const { surface, color } = disabled && !busy ? DISABLED_VARIANT : VARIANTS[variant];
   const size = compact ? "min-h-11" : "min-h-13";
+  const standalonePadding = compact ? "px-4" : "px-6";
+  const padding = useContext(FooterButtonContext) ? "px-2" : standalonePadding;
 
   return (
     <PressableScale
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      className={`items-center justify-center rounded-cornerFull px-4 py-1.5 ${size} ${surface} ${className}`}
+      className={`items-center justify-center rounded-cornerFull py-1.5 ${size} ${padding} ${surface} ${className}`}
       {...pressableProps}
     >
       <View className="max-w-full flex-row items-center gap-1.5" style={{ opacity: busy ? 0 : 1 }}>

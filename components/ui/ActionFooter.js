@@ -1,10 +1,13 @@
-import { Children } from "react";
+import { Children, createContext } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import AppText from "./AppText";
 
 export const FOOTER_PADDING = 12;
+
+/** True for a footer's buttons, which take their width from the row and so need little padding. */
+export const FooterButtonContext = createContext(false);
 
 /** The pinned bar of at most two buttons, the main one last. `notice` is shown above them. */
 export default function ActionFooter({
@@ -29,7 +32,7 @@ export default function ActionFooter({
       <View className={stacked ? "gap-2.5" : "flex-row items-center gap-2.5"}>
         {Children.toArray(children).map((button) => (
           <View key={button.key} className={stacked ? "" : "flex-1"}>
-            {button}
+            <FooterButtonContext value>{button}</FooterButtonContext>
           </View>
         ))}
       </View>

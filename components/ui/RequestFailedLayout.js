@@ -18,7 +18,7 @@ export default function RequestFailedLayout({ error, onRetry, busy = false, clas
         />
       </View>
       <AppText role="heading" variant="headline" className="mt-6 text-center">
-        {isOffline ? "No connection" : "That didn't load"}
+        {isOffline ? "No connection" : "That didn’t load"}
       </AppText>
       <AppText role="alert" color="foregroundMuted" className="mt-2 text-center">
         {getErrorMessage(error)}

@@ -32,7 +32,7 @@ export function useUnsavedChangesGuard(isDirty) {
     <ConfirmationSheet
       visible={blockedAction !== null}
       title="Discard your changes?"
-      message="What you've entered hasn't been saved."
+      message="What you’ve entered hasn’t been saved."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       destructive
