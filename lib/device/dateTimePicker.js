@@ -18,13 +18,13 @@ function openAndroidDialog(options) {
 }
 
 /** Android has no combined picker, so mode "datetime" asks for the date and then the time. */
-async function openDialog(options) {
+export async function openDialog(options) {
   if (options.mode !== "datetime") return openAndroidDialog(options);
   const date = await openAndroidDialog({ ...options, mode: "date" });
   return date && openAndroidDialog({ mode: "time", value: date });
 }
 
-function InlinePicker({ colorScheme, onChange, ...options }) {
+export function InlinePicker({ colorScheme, onChange, ...options }) {
   return (
     <DateTimePicker
       {...options}
