@@ -1,14 +1,20 @@
 """Runs each domain's seed, in dependency order."""
 
-from importlib import import_module
-from importlib.util import find_spec
-
+from dev.seed.accounts import seed_accounts
+from dev.seed.bookings import seed_bookings
+from dev.seed.door import seed_door
+from dev.seed.listings import seed_listings
+from dev.seed.plans import seed_plans
+from dev.seed.redemptions import seed_redemptions
 from sahra.core.context import AppContext
 
 SEED_FUNCTIONS = [
-    getattr(import_module(f"dev.seed.{domain}"), f"seed_{domain}")
-    for domain in ("accounts", "listings", "bookings", "redemptions", "plans", "door")
-    if find_spec(f"dev.seed.{domain}")
+    seed_accounts,
+    seed_listings,
+    seed_bookings,
+    seed_redemptions,
+    seed_plans,
+    seed_door,
 ]
 
 
