@@ -73,7 +73,7 @@ export default function ArrivalListItem({ booking }) {
         <AppText
           variant="item"
           color={isExpected ? "foreground" : "foregroundMuted"}
-          numberOfLines={2}
+          numberOfLines={4}
         >
           {booking.guestName}
         </AppText>

@@ -4,6 +4,7 @@ import { Linking, ScrollView, View } from "react-native";
 
 import { useAdapters } from "../../lib/hooks/adapters";
 import { useCameraPermission } from "../../lib/hooks/doorScanner";
+import { useIsOnline } from "../../lib/hooks/network";
 import ActionButton from "../ui/ActionButton";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
@@ -17,6 +18,7 @@ const CORNER_CLASSES = [
 ];
 
 function AimingGuide() {
+  const isOnline = useIsOnline();
   return (
     <View className="pointer-events-none absolute inset-0 items-center justify-center">
       <View className="aspect-square h-1/2 max-h-60">
@@ -25,8 +27,8 @@ function AimingGuide() {
         ))}
       </View>
       <View className="absolute bottom-4 mx-4 rounded-cornerFull bg-night px-4 py-2">
-        <AppText variant="label" color="cream" className="text-center">
-          Point at the guest’s QR
+        <AppText variant="label" color={isOnline ? "cream" : "gold"} className="text-center">
+          {isOnline ? "Point at the guest’s QR" : "Offline. Scans are saved for later."}
         </AppText>
       </View>
     </View>

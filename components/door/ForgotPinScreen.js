@@ -12,6 +12,8 @@ import ActionFooter from "../ui/ActionFooter";
 import FormScreen from "../ui/FormScreen";
 import RequestFailedNotice from "../ui/RequestFailedNotice";
 import ScreenHeader from "../ui/ScreenHeader";
+import SettingsGroup from "../ui/SettingsGroup";
+import SettingsRow from "../ui/SettingsRow";
 import SkeletonBlock from "../ui/SkeletonBlock";
 import SkeletonGroup from "../ui/SkeletonGroup";
 import { useOpenAfterDoorMode } from "./navigation";
@@ -89,8 +91,20 @@ export default function ForgotPinScreen() {
     >
       <StepTitle
         title="Ask a manager"
-        message={`Only a manager of ${pairing.venueName} can set a new PIN. They can do it here, or on their own phone in Settings.`}
+        message={`Only a manager of ${pairing.venueName} can set a new PIN.`}
       />
+      <SettingsGroup className="mt-2" footer="Scans and arrivals saved on this device are kept.">
+        <SettingsRow
+          icon="phone-portrait-outline"
+          label="On their own phone"
+          detail="In venue mode: Settings, Door PIN, Forgot PIN. The new PIN works here at once."
+        />
+        <SettingsRow
+          icon="mail-outline"
+          label="On this device"
+          detail="They sign in, then confirm the reset with a fresh emailed code."
+        />
+      </SettingsGroup>
     </FormScreen>
   );
 }

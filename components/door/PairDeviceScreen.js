@@ -36,8 +36,8 @@ export default function PairDeviceScreen({ onPaired }) {
       footer={footer}
     >
       <StepTitle
-        title="Use this device at the door"
-        message={`Pair it once with ${venue.name}. From then on the PIN alone opens door mode, where staff can only check codes and tick off arrivals.`}
+        title="Use it at the door"
+        message={`Pair this device once with ${venue.name}. From then on the PIN alone opens door mode, where staff can only check codes and tick off arrivals.`}
       />
       {pairing && pairing.venueId !== venue.id && (
         <NoticeBanner

@@ -31,7 +31,8 @@ function useRemainingLockoutSeconds() {
 
 function PinEmblem({ icon, isBusy, isCompact }) {
   const palette = usePalette();
-  const sizeClasses = isCompact ? "h-14 w-14" : "h-24 w-24";
+  // The margins match the height of LockoutCountdown, so that a lockout does not move the keys.
+  const sizeClasses = isCompact ? "my-2 h-14 w-14" : "my-[18px] h-24 w-24";
   return (
     <View
       className={`items-center justify-center rounded-cornerFull bg-brandContainer ${sizeClasses}`}

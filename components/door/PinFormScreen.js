@@ -73,7 +73,7 @@ export default function PinFormScreen({ headerTitle, onSaved, onForgotPin, onFac
   const isFieldError = getRefusalCode(mutation.error) in FIELDS_BY_REFUSAL_CODE;
   const footer = (
     <ActionFooter
-      caption={venue.pinUpdatedAt && "Saving locks every door device until the new PIN is entered."}
+      caption={venue.pinUpdatedAt && "Door devices will ask for the new PIN."}
       notice={!isFieldError && <RequestFailedNotice error={mutation.error} onRetry={savePin} />}
     >
       <ActionButton label="Save PIN" busy={mutation.isPending} onPress={savePin} />

@@ -18,7 +18,7 @@ function describeQueue(waitingCount, results) {
   }
   const syncedText = `${formatCount(results.length, "item")} synced`;
   return rejectedText
-    ? { tone: "negative", title: `${syncedText}, ${rejectedText}` }
+    ? { tone: "negative", title: rejectedText, message: `Of ${syncedText}` }
     : { tone: "positive", title: syncedText };
 }
 

@@ -1,39 +1,24 @@
-import { useEffect, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { useEffect } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { describeScanResult } from "../../lib/domain/doorResults";
 import { formatTime } from "../../lib/domain/dubaiTime";
 import { useNow } from "../../lib/hooks/clock";
 import { playRefusalHaptic, playSelectionHaptic, playValidHaptic } from "../../lib/theme/haptics";
+import { usePalette } from "../../lib/theme/palette";
 import { useAnnouncement } from "../ui/announcement";
 import AppText from "../ui/AppText";
-import Icon from "../ui/Icon";
 import TicketPerforation from "../ui/TicketPerforation";
+import VerdictIcon from "./VerdictIcon";
+import { useIsShortWindow } from "./windowSize";
 
 const APPEARANCES = {
-  confirmed: {
-    icon: "checkmark-sharp",
-    fill: "mint",
-    color: "onMint",
-    classes: { ticket: "bg-mint", disc: "bg-onMint" },
-    playHaptic: playValidHaptic,
-  },
-  rejected: {
-    icon: "close-sharp",
-    fill: "coral",
-    color: "onEmber",
-    classes: { ticket: "bg-coral", disc: "bg-onEmber" },
-    playHaptic: playRefusalHaptic,
-  },
-  pending_sync: {
-    icon: "cloud-offline-outline",
-    fill: "gold",
-    color: "onEmber",
-    classes: { ticket: "bg-gold", disc: "bg-onEmber" },
-    playHaptic: playSelectionHaptic,
-  },
+  confirmed: { shape: "check", fill: "mint", color: "onMint", playHaptic: playValidHaptic },
+  rejected: { shape: "cross", fill: "coral", color: "onEmber", playHaptic: playRefusalHaptic },
+  pending_sync: { shape: "clock", fill: "gold", color: "onEmber", playHaptic: playSelectionHaptic },
 };
-const MIN_FULL_SIZE = { width: 340, height: 440 };
+// "recognised" needs this width at the numeral size.
+const MIN_FULL_WINDOW_WIDTH = 390;
 const LONG_TITLE_LENGTH = 24;
 
 function ScanDetails({ result, color }) {
@@ -60,49 +45,55 @@ function ScanDetails({ result, color }) {
 }
 
 function selectVariants(result, isCompact) {
-  if (result.status !== "confirmed") {
-    return { title: isCompact ? "display" : "numeral", offer: isCompact ? "section" : "headline" };
+  if (result.status === "confirmed") {
+    const isOfferLarge = !isCompact && result.offerTitle.length <= LONG_TITLE_LENGTH;
+    return {
+      title: isCompact ? "numeral" : "numeralLarge",
+      offer: isOfferLarge ? "displayLarge" : "headline",
+    };
   }
-  const isOfferLarge = !isCompact && result.offerTitle.length <= LONG_TITLE_LENGTH;
+  if (result.status === "pending_sync") return { title: isCompact ? "display" : "displayLarge" };
   return {
-    title: isCompact ? "numeral" : "numeralLarge",
-    offer: isOfferLarge ? "displayLarge" : "headline",
+    title: isCompact ? "displayLarge" : "numeral",
+    offer: isCompact ? "section" : "headline",
   };
 }
 
 /** The verdict on a scan, as a ticket that reads at arm's length. */
 export default function VerificationResult({ result }) {
-  const [isCompact, setIsCompact] = useState(false);
-  const { icon, fill, color, classes, playHaptic } = APPEARANCES[result.status];
+  const palette = usePalette();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_WINDOW_WIDTH;
+  const isCompact = useIsShortWindow() || isNarrow;
+  const { shape, fill, color, playHaptic } = APPEARANCES[result.status];
   const { title, message } = describeScanResult(result, useNow());
   const variants = selectVariants(result, isCompact);
   const verdict = result.status === "confirmed" ? `${title} ${result.offerTitle}` : title;
 
-  useEffect(() => playHaptic(), [playHaptic]);
+  useEffect(() => {
+    playHaptic();
+  }, [playHaptic]);
   useAnnouncement(verdict);
-
-  function measureTicket({ nativeEvent: { layout } }) {
-    setIsCompact(layout.width < MIN_FULL_SIZE.width || layout.height < MIN_FULL_SIZE.height);
-  }
 
   return (
     <View
-      onLayout={measureTicket}
-      className={`flex-1 overflow-hidden rounded-corner28 ${classes.ticket}`}
+      className="flex-1 overflow-hidden rounded-corner28"
+      style={{ backgroundColor: palette[fill] }}
     >
       <ScrollView
+        tabIndex={0}
         alwaysBounceVertical={false}
-        contentContainerClassName={`grow justify-between gap-2 px-6 pb-5 ${isCompact ? "pt-4" : "pt-6"}`}
+        className="mb-4"
+        contentContainerClassName={`grow justify-between gap-2 px-6 ${isCompact ? "pt-4" : "pt-6"}`}
       >
-        <View
-          className={`items-center justify-center rounded-cornerFull ${classes.disc} ${
-            isCompact ? "h-12 w-12" : "h-[120px] w-[120px]"
-          }`}
-        >
-          <Icon name={icon} size={isCompact ? 30 : 72} color={fill} />
-        </View>
+        <VerdictIcon shape={shape} discColor={color} strokeColor={fill} />
         <View className={isCompact ? "gap-0.5" : "gap-2"}>
-          <AppText role="heading" aria-label={verdict} variant={variants.title} color={color}>
+          <AppText
+            role="heading"
+            aria-label={verdict}
+            variant={variants.title}
+            maxFontSizeMultiplier={1}
+            color={color}
+          >
             {title}
           </AppText>
           {Boolean(result.offerTitle) && (
