@@ -146,7 +146,7 @@ test("a message that failed offline survives a restart and is sent once", async 
   await expect(page.getByText("Not sent")).toBeVisible();
 
   await page.reload();
-  await expect(page.getByText(/^Last updated/)).toBeVisible();
+  await expect(page.getByRole("status").getByText(/^Last updated/)).toBeVisible();
   await page.unrouteAll();
   await getButton(page, "Retry sending").click();
 
