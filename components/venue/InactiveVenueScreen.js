@@ -49,8 +49,12 @@ export default function InactiveVenueScreen() {
           onPress={() => checkMutation.mutate()}
           className="mt-6 min-w-[188px]"
         />
-<LinkButton label="Terms and contact details" onPress={() => router.push("/legal/terms")} className="mt-2" />
-</EmptyLayout>
+        <LinkButton
+          label="Terms and contact details"
+          onPress={() => router.push("/legal/terms")}
+          className="mt-2"
+        />
+      </EmptyLayout>
     </VenueGateScreen>
   );
 }

@@ -9,7 +9,7 @@ import {
   useManagedVenuesQuery,
   useVenueRefetchOnRefusal,
 } from "../../lib/hooks/venues";
-import { useAccountStore } from "../../lib/session/account";
+import { useAccountStore, useCanShowAccountScreens } from "../../lib/session/account";
 import { selectVenue, useVenueModeStore } from "../../lib/session/venueMode";
 import SecondFactorStep from "../accounts/SecondFactorStep";
 import SignInPrompt from "../accounts/SignInPrompt";
@@ -93,7 +93,8 @@ function CurrentVenueProvider({ children }) {
 
 /** Renders children for a manager who has passed the second factor and selected an active venue. */
 export default function VenueGate({ children }) {
-  const { token, mfaRequired } = useAccountStore();
+  const token = useAccountStore((state) => state.token);
+  const canShowAccountScreens = useCanShowAccountScreens();
   const changeVenueMode = useVenueModeChange();
 
   if (!token) {
@@ -106,7 +107,7 @@ export default function VenueGate({ children }) {
       </VenueGateScreen>
     );
   }
-  if (mfaRequired) {
+  if (!canShowAccountScreens) {
     return (
       <FormScreen
         header={<ScreenHeader leading="close" onLeadingPress={() => changeVenueMode(false)} />}

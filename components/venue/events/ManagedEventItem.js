@@ -33,21 +33,19 @@ export default function ManagedEventItem({ event, photoUrl, now, onPress, onShow
   const labels = [event.title, times, details, liveLabel, ...badges.map(({ label }) => label)];
 
   return (
-    <View className="flex-row items-start py-2">
+    <View className="py-2">
       <PressableScale
         aria-label={labels.filter(Boolean).join(", ")}
-        className="flex-1 flex-row gap-3.5"
+        className="flex-row gap-3.5"
         onPress={onPress}
       >
         <View className={event.status === "cancelled" ? "opacity-50" : "opacity-100"}>
           <EventCover event={{ id: event.id, kind: event.kind, photoUrl }} size={84}>
-            {liveLabel && (
-              <LiveBadge className="absolute left-1.5 top-1.5" />
-            )}
+            {liveLabel && <LiveBadge className="absolute left-1.5 top-1.5" />}
           </EventCover>
         </View>
         <View className="flex-1">
-          <AppText variant="item" numberOfLines={2}>
+          <AppText variant="item" numberOfLines={2} className="pr-8">
             {event.title}
           </AppText>
           <AppText variant="detail" color="foregroundMuted" weight={600} tabular>
@@ -63,7 +61,7 @@ export default function ManagedEventItem({ event, photoUrl, now, onPress, onShow
           </View>
         </View>
       </PressableScale>
-      <View className="-mr-2.5 -mt-2">
+      <View className="absolute -right-2.5 -top-0.5">
         <IconButton
           icon="ellipsis-horizontal"
           variant="plain"
