@@ -151,3 +151,28 @@ test("My nights opens without a connection and shows when it was last updated", 
   await expect(page.getByText(/^Last updated 21:4\d/)).toBeVisible();
   await expect(page.getByText(SEEDED_PLAN_TITLE)).toBeVisible();
 });
+
+test("a member who left rejoins by opening the link again", async ({ page, api, openApp }) => {
+  const token = await api.signIn(LOGINS.secondGuest);
+  const path = `/plan/${(await findSeededPlan(api, token)).shareToken}`;
+  await openApp(path, { token });
+  await pressButton(page, "Plan actions");
+  await pressButton(page, "Leave this plan");
+  await pressButton(page, "Leave the plan");
+  await expect(page.getByText("You’ve left the plan.")).toBeVisible();
+  expect(await findSeededPlan(api, token)).toBeUndefined();
+
+  await page.goto(path);
+
+  await expect.poll(() => findSeededPlan(api, token)).toMatchObject({ votedOptionId: null });
+});
+
+test("a tap on the scrim closes a sheet", async ({ page, api, openApp }) => {
+  const token = await api.signIn(LOGINS.guest);
+  await openApp(`/plan/${(await findSeededPlan(api, token)).shareToken}`, { token });
+  await pressButton(page, "Plan actions");
+
+  await page.getByRole("button", { name: "Dismiss" }).click({ position: { x: 100, y: 200 } });
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+});

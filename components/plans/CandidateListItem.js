@@ -34,6 +34,7 @@ export default function CandidateListItem({ listing, plan, now }) {
     <EventListItem
       listing={listing}
       now={now}
+      showsNight
       role="checkbox"
       aria-checked={option !== undefined}
       disabled={isBusy}

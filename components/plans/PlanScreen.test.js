@@ -122,6 +122,7 @@ describe("membership", () => {
     await pressElement("button", "Leave the plan");
 
     expect(screen).toHavePathname("/my-nights");
+    expect(listBodies("/members")).toEqual([]);
   });
 });
 

@@ -25,8 +25,8 @@ import {
 } from "../api/plans";
 import { applyCounts, keepNewerCounts } from "../domain/plans";
 import { useIsSignedIn } from "../session/account";
-import { PAGED_LIST_OPTIONS, refreshQueries } from "./bookings";
 import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
+import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame, useRealtimeRoom } from "./realtime";
 
 const POLL_INTERVAL_MS = 5000;
@@ -123,7 +123,12 @@ export function useLeavePlanMutation() {
 
   return useMutation({
     mutationFn: leavePlan,
-    onSuccess: () => {
+    onSuccess(result, { token }) {
+      // Opening the link again must find a non-member in the cache, or it would not rejoin.
+      queryClient.setQueryData(
+        getPlanKey(token),
+        (plan) => plan && { ...plan, isMember: false, votedOptionId: null },
+      );
       queryClient.invalidateQueries({ queryKey: LIST_KEY });
     },
   });
