@@ -1,5 +1,5 @@
 import DoorScreen from "../../components/door/DoorScreen";
-import { useBackButtonBlock } from "../../components/door/navigation";
+import { useBackButtonBlock } from "../../components/door/backButton";
 import UnlockScreen from "../../components/door/UnlockScreen";
 import { isDoorSessionOpen, useDoorStore } from "../../lib/session/door";
 

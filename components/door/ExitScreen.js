@@ -1,12 +1,13 @@
+import { useRouter } from "expo-router";
+
 import { formatCount } from "../../lib/domain/text";
 import { useDoorQueue } from "../../lib/hooks/doorQueue";
 import { useExitDoorModeMutation } from "../../lib/hooks/doorSession";
-import { useOpenAfterDoorMode } from "./navigation";
 import PinEntryScreen from "./PinEntryScreen";
 
 export default function ExitScreen() {
-  const openAfterDoorMode = useOpenAfterDoorMode();
-  const mutation = useExitDoorModeMutation(() => openAfterDoorMode("/"));
+  const router = useRouter();
+  const mutation = useExitDoorModeMutation(() => router.replace("/"));
   const waitingCount = useDoorQueue().deferredItems.length;
 
   return (

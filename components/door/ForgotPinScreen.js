@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 
@@ -16,13 +17,12 @@ import SettingsGroup from "../ui/SettingsGroup";
 import SettingsRow from "../ui/SettingsRow";
 import SkeletonBlock from "../ui/SkeletonBlock";
 import SkeletonGroup from "../ui/SkeletonGroup";
-import { useOpenAfterDoorMode } from "./navigation";
 
 /** Opens the PIN reset once the server confirms that this account manages the paired venue. */
 function ManagerCheck({ pairing, onSwitchAccount }) {
-  const openAfterDoorMode = useOpenAfterDoorMode();
+  const router = useRouter();
   const { mutate: verifyManager, ...mutation } = useManagerExitMutation(() =>
-    openAfterDoorMode(`/venue/door-pin/reset?venueId=${pairing.venueId}`),
+    router.replace(`/venue/door-pin/reset?venueId=${pairing.venueId}`),
   );
 
   useEffect(() => verifyManager(), [verifyManager]);

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Haptics from "expo-haptics";
 import { fireEvent, screen } from "expo-router/testing-library";
 import { Linking, Vibration } from "react-native";
@@ -11,6 +12,7 @@ import {
   QR_TEXT,
   SECRET_ID,
 } from "../../dev/testing/door";
+import { useDoorQueueStore } from "../../lib/session/doorQueue";
 import ScannerPanel from "./ScannerPanel";
 
 async function renderPanel(scannerOptions) {
@@ -125,6 +127,17 @@ test("a rate limit shows the server's reason", async () => {
   await scan(QR_TEXT);
 
   expect(screen.getByText(detail)).toBeOnTheScreen();
+});
+
+test("a scan that cannot be stored is not sent", async () => {
+  await renderPanel();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk full"));
+
+  await scan(QR_TEXT);
+
+  expect(screen.getByText(/couldn’t save the scan/)).toBeOnTheScreen();
+  expect(listPostedBodies("/redemptions")).toEqual([]);
+  expect(useDoorQueueStore.getState().items).toEqual([]);
 });
 
 test("a typed code is sent on its sixth character", async () => {

@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import { ScrollView } from "react-native";
 
 import { useAdapters } from "../../lib/hooks/adapters";
@@ -6,18 +7,17 @@ import { useDoorStore } from "../../lib/session/door";
 import EmptyLayout from "../ui/EmptyLayout";
 import { useGoBack } from "../ui/navigation";
 import Screen from "../ui/Screen";
-import { useOpenAfterDoorMode } from "./navigation";
 
 /** Without a pairing no PIN can be checked, so leaving needs none. */
 export default function UnpairedScreen() {
   const { secureStore } = useAdapters();
   const isDoorMode = useDoorStore((state) => state.doorToken !== null);
-  const openAfterDoorMode = useOpenAfterDoorMode();
+  const router = useRouter();
   const goBack = useGoBack();
 
   async function leave() {
     await leaveDoorMode(secureStore);
-    openAfterDoorMode("/");
+    router.replace("/");
   }
 
   return (

@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { BackHandler, Platform } from "react-native";
 
 import { advanceTime, mockApi, renderApp, TEST_TOKEN } from "../../dev/testing";
-import { DOOR_TOKEN, listPostedBodies, pairPhone } from "../../dev/testing/door";
+import { buildDoorBooking, DOOR_TOKEN, listPostedBodies, pairPhone } from "../../dev/testing/door";
 import { useAccountStore } from "../../lib/session/account";
 import { useDoorStore } from "../../lib/session/door";
+import { holdArrival } from "../../lib/session/doorSync";
 
 async function launchPairedPhone({ doorState, url = "/door", isSignedIn = false } = {}) {
   const secureStore = await pairPhone(doorState);
@@ -122,6 +123,30 @@ test("an unpaired device can leave without the PIN", async () => {
   await press("Leave door mode");
 
   expect(screen).toHavePathname("/");
+});
+
+test("an unpaired device outside door mode goes back to the app", async () => {
+  mockApi.onPost("/door/sessions").reply(403, { code: "device_not_paired" });
+  await launchPairedPhone({ doorState: { doorToken: null } });
+  await pressPin("482917");
+
+  await press("Go back");
+
+  expect(screen).toHavePathname("/");
+  expect(useDoorStore.getState().pairing).toBeNull();
+});
+
+test("exiting sends an arrival that is still in its undo period first", async () => {
+  mockApi.onPost("/door/bookings/booking-1/arrival").reply(200, buildDoorBooking());
+  mockApi.onPost("/door/sessions/close").reply(204);
+  await launchPairedPhone();
+  await act(() => holdArrival(buildDoorBooking()));
+  await press("Exit");
+
+  await pressPin("482917");
+
+  const urls = mockApi.history.post.map(({ url }) => url);
+  expect(urls).toEqual(["/door/bookings/booking-1/arrival", "/door/sessions/close"]);
 });
 
 test("Forgot PIN keeps door mode on for an account that does not manage the venue", async () => {

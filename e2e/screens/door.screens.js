@@ -99,6 +99,23 @@ test("door arrivals", async ({ page, openApp, api, queryDatabase }) => {
   await captureWithText(page, "No tables booked tonight", "door-arrivals-empty");
 });
 
+test("door list loading, failure and unpairing", async ({ page, openApp, api, queryDatabase }) => {
+  const { doorPhone } = await openDoorSession(api);
+  const heldRoute = new Promise((resolve) => page.route(`${api.url}/door/bookings`, resolve));
+  await openApp("/door", doorPhone);
+  await page.getByRole("tab", { name: "Arrivals" }).click();
+  await captureScreen(page, "door-arrivals-loading");
+  await page.route(`${api.url}/door/bookings`, (route) => route.abort());
+  await (await heldRoute).abort();
+  await captureWithText(page, "couldn’t reach Sahra", "door-arrivals-error");
+
+  await queryDatabase("DELETE FROM door_devices");
+  await getButton(page, "Exit").click();
+  await captureWithText(page, "Enter the PIN to exit", "door-exit");
+  await pressPin(page, WRONG_PIN);
+  await captureWithText(page, "isn’t paired", "door-unpaired");
+});
+
 test("door PIN settings", async ({ page, openApp, api }) => {
   await pairDoorDevice(api, "Terrace iPad");
   await openApp("/venue/door-pin", {

@@ -33,7 +33,13 @@ export function listItems(state) {
 export async function submitScan({ code, secretId = null }) {
   const attempt = { id: randomUUID(), code, secretId };
   const scan = buildItem({ type: "scan", state: "sending", ...attempt });
-  await enqueueItem(scan);
+  try {
+    await enqueueItem(scan);
+  } catch (error) {
+    // Staff are told to scan again, so a later write must not store this attempt.
+    await removeItem(scan.id);
+    throw error;
+  }
 
   let result;
   try {
