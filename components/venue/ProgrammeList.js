@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import NextPageStatus, { fetchNextPageIfIdle } from "../bookings/NextPageStatus";
+import NextPageStatus, { fetchNextPageIfIdle } from "../ui/NextPageStatus";
 import LastUpdatedNotice from "../ui/LastUpdatedNotice";
 import PullToRefresh from "../ui/PullToRefresh";
 import RequestFailedLayout from "../ui/RequestFailedLayout";

@@ -14,7 +14,7 @@ import {
   fetchVenueOffers,
   updateOffer,
 } from "../api/venueOffers";
-import { PAGED_LIST_OPTIONS } from "./bookings";
+import { PAGED_LIST_OPTIONS } from "./queryHelpers";
 
 /** Queries and mutations for a venue's programme: the events and offers that its managers edit. */
 

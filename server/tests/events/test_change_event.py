@@ -1,4 +1,6 @@
+import asyncio
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
@@ -158,3 +160,17 @@ async def test_deleting_an_event_keeps_its_redemptions(
 
     assert response.json()["deletedCount"] == 1
     assert await session.scalar(select(Redemption.saved_amount)) == redemption.saved_amount
+
+
+async def test_booking_that_races_a_deletion_is_kept_or_refused(
+    client, guest_headers, event, delete_event
+):
+    ids = {"id": str(uuid4()), "venueId": str(event.venue_id), "eventId": str(event.id)}
+    body = ids | {"date": "2027-01-15", "time": "23:00", "partySize": 2}
+
+    booking_response, deletion_response = await asyncio.gather(
+        client.post("/bookings", json=body, headers=guest_headers), delete_event(event.id)
+    )
+
+    outcome = (booking_response.status_code, deletion_response.json()["deletedCount"])
+    assert outcome in {(201, 0), (404, 1)}
