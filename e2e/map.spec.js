@@ -1,7 +1,8 @@
-import { expect, test } from "./support/fixtures";
+import { expect, LOGINS, test } from "./support/fixtures";
 import {
   blockLocation,
   disableWebGl,
+  dragMap,
   getCards,
   listDrawnFeatures,
   LOCATION_GRANTED,
@@ -67,12 +68,13 @@ test.describe("with location granted", () => {
     expect(await waitForMap(page)).toEqual(camera);
   });
 
-  test("swiping the cards moves the map to each one's pin, without a request", async ({
+  test("swiping the cards eases the map to each one's pin, without a request", async ({
     page,
     openApp,
     queryDatabase,
     api,
   }) => {
+    await page.emulateMedia({ reducedMotion: "no-preference" });
     await openApp("/map");
     await expect(getCards(page).first()).toContainText("km");
     await waitForMap(page);
@@ -133,12 +135,8 @@ test.describe("with location granted", () => {
     await openApp("/map");
     await expect(getCards(page).first()).toContainText("km");
     const nearestName = await getCards(page).first().getAttribute("aria-label");
-    await waitForMap(page);
 
-    await page.mouse.move(60, 560);
-    await page.mouse.down();
-    await page.mouse.move(60, 200, { steps: 4 });
-    await page.mouse.up();
+    await dragMap(page, { fromY: 560, toY: 200 });
     await expect(getCards(page, nearestName)).toHaveCount(0);
 
     await page.getByRole("button", { name: "Show what's near me" }).click();
@@ -171,18 +169,25 @@ test("with location denied: banner, cluster, pin, card, Event detail", async ({
   await expect(page.getByRole("heading", { name: "Side B Sessions" })).toBeVisible();
 });
 
-test("Event detail's venue row opens the map on that venue", async ({
+test("Event detail's venue row opens the map on that venue, each time", async ({
   page,
   openApp,
   queryDatabase,
 }) => {
+  const venue = await findVenue(queryDatabase, "Ninth Dune");
+  const venueRow = page.getByRole("button", { name: /^Ninth Dune.*map/i });
+  const card = getCards(page, /^Dune Frequency/);
   await openApp("/");
   await page.getByRole("button", { name: /^Dune Frequency/ }).click();
 
-  await page.getByRole("button", { name: /^Ninth Dune.*map/i }).click();
+  await venueRow.click();
+  await expect(card).toBeInViewport(FULLY_VISIBLE);
+  await expectMapCenter(page, venue);
 
-  await expect(getCards(page, /^Dune Frequency/)).toBeInViewport(FULLY_VISIBLE);
-  await expectMapCenter(page, await findVenue(queryDatabase, "Ninth Dune"));
+  await moveMap(page, { lat: venue.lat + 0.01, lng: venue.lng }, 12);
+  await card.click();
+  await venueRow.click();
+  await expectMapCenter(page, venue);
 });
 
 test("when the map cannot load, the cards still lead to Event detail", async ({
@@ -196,4 +201,26 @@ test("when the map cannot load, the cards still lead to Event detail", async ({
   await page.getByRole("button", { name: /^Oud After Dark/ }).click();
 
   await expect(page.getByRole("heading", { name: "Oud After Dark" })).toBeVisible();
+});
+
+test("a manager moves the venue's pin by dragging the map", async ({
+  page,
+  openApp,
+  queryDatabase,
+}) => {
+  const oldCoordinate = await findVenue(queryDatabase, "Copper Heron");
+  await openApp("/venue/profile", { signedInAs: LOGINS.manager });
+  await page.getByRole("button", { name: /^Pin on the map/ }).click();
+  const picker = page.getByRole("dialog");
+  const oldLatitude = picker.getByText(oldCoordinate.lat.toFixed(5));
+  await expect(oldLatitude).toBeVisible();
+
+  await dragMap(page, { fromY: 300, toY: 500 });
+  await expect(oldLatitude).toHaveCount(0);
+  await picker.getByRole("button", { name: "Set pin here" }).click();
+  await page.getByRole("button", { name: /^Save/ }).click();
+
+  await expect
+    .poll(async () => (await findVenue(queryDatabase, "Copper Heron")).lat)
+    .toBeGreaterThan(oldCoordinate.lat);
 });

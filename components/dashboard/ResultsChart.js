@@ -9,6 +9,8 @@ const BAR_MAX_HEIGHT = 130;
 const BAR_MIN_HEIGHT = 2;
 const PLOT_HEIGHT = 156;
 const WEEK_DAY_COUNT = 7;
+// Labels of three digits would overlap those of the next bar.
+const MAX_LABELLED_COUNT = 99;
 const CHART_TEXT_PROPS = { variant: "caption", numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 const SERIES = [
@@ -37,7 +39,7 @@ function Legend({ figures }) {
   );
 }
 
-function NightColumn({ result, maxCount, isWeek, isTonight, isDimmed }) {
+function NightColumn({ result, maxCount, isWeek, isLabelled, isTonight, isDimmed }) {
   return (
     <View
       accessible
@@ -48,7 +50,7 @@ function NightColumn({ result, maxCount, isWeek, isTonight, isDimmed }) {
     >
       {SERIES.map(({ key, fill }) => (
         <View key={key} className={`items-center ${isWeek ? "w-[15px]" : "w-[34%]"}`}>
-          {isWeek && (
+          {isLabelled && (
             <AppText
               {...CHART_TEXT_PROPS}
               color={isTonight ? "foreground" : "foregroundSubtle"}
@@ -89,14 +91,15 @@ function AxisLabels({ nights, isWeek }) {
 }
 
 /**
- * Bookings and redemptions per night. A week labels every bar. The bars of a month are too narrow
- * for labels, so holding the chart shows the figures of the night under the finger.
+ * Bookings and redemptions per night. A week labels every bar. Where labels do not fit, holding
+ * the chart shows the figures of the night under the finger.
  */
 export default function ResultsChart({ nights, totals }) {
   const [plotWidth, setPlotWidth] = useState(0);
   const [heldIndex, setHeldIndex] = useState(null);
   const isWeek = nights.length <= WEEK_DAY_COUNT;
   const maxCount = Math.max(1, ...nights.flatMap((result) => SERIES.map(({ key }) => result[key])));
+  const isLabelled = isWeek && maxCount <= MAX_LABELLED_COUNT;
   const heldNight = heldIndex === null ? null : nights[heldIndex];
 
   function holdNight({ nativeEvent }) {
@@ -113,13 +116,13 @@ export default function ResultsChart({ nights, totals }) {
         className="mt-2 flex-row border-b border-divider"
         style={{ height: PLOT_HEIGHT }}
         onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => !isWeek}
+        onStartShouldSetResponder={() => !isLabelled}
         onResponderGrant={holdNight}
         onResponderMove={holdNight}
         onResponderRelease={() => setHeldIndex(null)}
         onResponderTerminate={() => setHeldIndex(null)}
       >
-        {!isWeek && (
+        {!isLabelled && (
           <View
             aria-hidden
             className="absolute inset-x-0 flex-row justify-between border-b border-divider pb-0.5"
@@ -139,6 +142,7 @@ export default function ResultsChart({ nights, totals }) {
             result={result}
             maxCount={maxCount}
             isWeek={isWeek}
+            isLabelled={isLabelled}
             isTonight={index === nights.length - 1}
             isDimmed={heldNight !== null && index !== heldIndex}
           />

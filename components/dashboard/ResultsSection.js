@@ -3,7 +3,9 @@ import { View } from "react-native";
 
 import { formatAed } from "../../lib/domain/money";
 import { formatCount } from "../../lib/domain/text";
-import EmptyLayout from "../ui/EmptyLayout";
+import ActionButton from "../ui/ActionButton";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
 import RequestFailedNotice from "../ui/RequestFailedNotice";
 import SectionTitle from "../ui/SectionTitle";
 import SegmentedControl from "../ui/SegmentedControl";
@@ -37,12 +39,23 @@ function PeriodResults({ query, dayCount }) {
   const { totals, nights, topNights, topOffers } = query.data;
   if (totals.bookingCount === 0 && totals.redemptionCount === 0) {
     return (
-      <EmptyLayout
-        title="No results yet"
-        message={`Bookings and redemptions from the last ${dayCount} days will show here. Publish a night so that guests can find you.`}
-        actionLabel="Go to your events"
-        onAction={() => router.navigate("/venue/events")}
-      />
+      <Card className="mt-1 gap-3">
+        <View>
+          <AppText role="heading" aria-level={3} variant="item">
+            No results yet
+          </AppText>
+          <AppText variant="detail" color="foregroundMuted" className="mt-1">
+            {`Bookings and redemptions from the last ${dayCount} days will show here. Publish a night so that guests can find you.`}
+          </AppText>
+        </View>
+        <ActionButton
+          compact
+          variant="inverse"
+          icon="calendar-outline"
+          label="Go to your events"
+          onPress={() => router.navigate("/venue/events")}
+        />
+      </Card>
     );
   }
 

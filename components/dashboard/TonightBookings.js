@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { formatCount } from "../../lib/domain/text";
 import { useRequestCounts } from "../../lib/hooks/venueBookings";
@@ -7,6 +7,9 @@ import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import PressableScale from "../ui/PressableScale";
+
+const ONE_LINE_STATUS_COUNT = 4;
+const ONE_LINE_LEGEND_WIDTH = 360;
 
 const STATUSES = [
   { key: "arrived", label: "Arrived", fill: "bg-foreground" },
@@ -29,16 +32,24 @@ function ProportionBar({ statuses }) {
   );
 }
 
+function getLegendItemClass(statusCount, { width, fontScale }) {
+  if (width / fontScale < ONE_LINE_LEGEND_WIDTH) return "w-1/2";
+  return statusCount > ONE_LINE_STATUS_COUNT ? "w-1/3" : "";
+}
+
 function StatusLegend({ statuses }) {
-  // Four fit on one line of a usual phone; more, or larger text, wrap.
-  const width = statuses.length > 4 ? "min-w-[30%]" : "";
+  const itemClass = getLegendItemClass(statuses.length, useWindowDimensions());
   return (
-    <View className={`flex-row flex-wrap gap-x-2 gap-y-2.5 ${width ? "" : "justify-between"}`}>
+    <View className={`flex-row flex-wrap gap-y-2.5 ${itemClass ? "" : "justify-between"}`}>
       {statuses.map(({ key, label, fill, count }) => (
-        <View key={key} accessible role="group" aria-label={`${label}, ${count}`} className={width}>
-          <AppText variant="item" tabular>
-            {count}
-          </AppText>
+        <View
+          key={key}
+          accessible
+          role="group"
+          aria-label={`${label}, ${count}`}
+          className={itemClass}
+        >
+          <AppText variant="item">{count}</AppText>
           <View className="flex-row items-center gap-1">
             <View className={`h-[7px] w-[7px] rounded-cornerFull ${fill}`} />
             <AppText variant="caption" color="foregroundMuted">

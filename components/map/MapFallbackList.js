@@ -32,11 +32,25 @@ function EmptyList({ query }) {
   return <EmptyLayout title="Nothing listed for this slot yet." {...emptySlotAction} />;
 }
 
-/** Every listing as a card, nearest first, for when there is no map to draw. */
-export default function MapFallbackList({ explorer, location, query, mapStatus, now, onOpenCard }) {
+/**
+ * Every listing as a card, nearest first, for when there is no map to draw. The card of
+ * `firstListingId`, which a link asked to show, precedes the others.
+ */
+export default function MapFallbackList({
+  explorer,
+  location,
+  query,
+  mapStatus,
+  firstListingId,
+  now,
+  onOpenCard,
+}) {
   const isOnline = useIsOnline();
   // Offline, the header already offers Retry, and the map reloads by itself on reconnecting.
   const canRetry = mapStatus.status === "failed" && isOnline;
+
+  const isFirst = (card) => card.listing.id === firstListingId;
+  const cards = [...explorer.allCards].sort((first, second) => isFirst(second) - isFirst(first));
 
   const notices = (
     <View className="gap-2.5">
@@ -54,7 +68,8 @@ export default function MapFallbackList({ explorer, location, query, mapStatus, 
 
   return (
     <FlatList
-      data={explorer.allCards}
+      key={firstListingId}
+      data={cards}
       keyExtractor={(card) => card.listing.id}
       renderItem={({ item }) => (
         <View>

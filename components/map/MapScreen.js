@@ -26,11 +26,12 @@ export default function MapScreen({ venueId, eventId }) {
   // A linked night is shown even when the filters exclude it, until the filters change.
   const [shownLink, setShownLink] = useState(null);
   const activeLink = shownLink?.slot === slot && shownLink.kinds === kinds ? shownLink : null;
-  const linkedListing = activeLink?.listing;
+  // Only a listing from outside the slot comes with its venue; one inside ends with the slot.
+  const extraListing = activeLink?.venue && activeLink.listing;
   const listings = useMemo(() => {
-    const isMissing = linkedListing && !slotListings.some(({ id }) => id === linkedListing.id);
-    return isMissing ? [...slotListings, linkedListing] : slotListings;
-  }, [slotListings, linkedListing]);
+    const isMissing = extraListing && !slotListings.some(({ id }) => id === extraListing.id);
+    return isMissing ? [...slotListings, extraListing] : slotListings;
+  }, [slotListings, extraListing]);
 
   const explorer = useMapExplorer({
     listings,
@@ -43,8 +44,7 @@ export default function MapScreen({ venueId, eventId }) {
   const followLink = useEffectEvent(() => {
     if (link) {
       const camera = explorer.showCoordinate(link.coordinate, link.listing?.id);
-      // Only a listing from outside the slot comes with its venue; one inside ends with the slot.
-      setShownLink(link.venue && { ...link, camera, slot, kinds });
+      setShownLink({ ...link, camera, slot, kinds });
     } else {
       showSnackbar(getErrorMessage(error), { tone: "negative" });
     }
@@ -57,7 +57,7 @@ export default function MapScreen({ venueId, eventId }) {
     if (isLinkResolved) followLink();
   }, [isLinkResolved]);
 
-  const isShowingVenue = activeLink && !linkedListing && activeLink.camera === explorer.camera;
+  const isShowingVenue = activeLink && !activeLink.listing && activeLink.camera === explorer.camera;
   const unlistedVenue = isShowingVenue ? activeLink.venue : null;
 
   function openCard(card) {
@@ -83,7 +83,12 @@ export default function MapScreen({ venueId, eventId }) {
         onLayout={layout.onHeaderLayout}
       />
       {mapStatus.isUnavailable ? (
-        <MapFallbackList {...sharedProps} query={query} mapStatus={mapStatus} />
+        <MapFallbackList
+          {...sharedProps}
+          query={query}
+          mapStatus={mapStatus}
+          firstListingId={activeLink?.listing?.id}
+        />
       ) : (
         <MapFooter {...sharedProps} query={query} layout={layout} unlistedVenue={unlistedVenue} />
       )}

@@ -123,11 +123,11 @@ describe("pins and cards", () => {
   });
 
   test("a pin becomes live when its night starts", async () => {
-    const { map } = await renderMapScreen({ listings: [NEAR] });
+    const { map } = await renderMapScreen({ listings: [NEAR], now: "2027-01-15T21:59:59+04:00" });
     const isPinLive = () => map.props.pins.collection.features[0].properties.isLive;
     expect(isPinLive()).toBe(false);
 
-    await advanceTime(20 * MINUTE_MS);
+    await advanceTime(1000);
 
     expect(isPinLive()).toBe(true);
   });
@@ -233,6 +233,14 @@ describe("a link to a venue", () => {
     act(() => router.setParams({ venueId: FAR.venueId }));
 
     expect(map.props.camera.center).toEqual(getCenter(FAR));
+  });
+
+  test("without a map, lists the linked card first", async () => {
+    const url = `/?venueId=${FAR.venueId}`;
+
+    await renderMapScreen({ listings: LISTINGS, url, map: { isConfigured: false } });
+
+    expect(listCardTitles()).toEqual(["Far Night", "Near Night", "Middle Night"]);
   });
 
   test("shows a night that is outside the slot", async () => {

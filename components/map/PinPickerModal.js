@@ -32,6 +32,7 @@ export default function PinPickerModal({ value, onConfirm, onClose }) {
 
   return (
     <Modal
+      aria-label="Pin on the map"
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

@@ -29,16 +29,23 @@ export function buildMapListing(title, kilometersNorth, overrides) {
 }
 
 /**
- * Renders and lays out the Map tab. `location` and `map` are options of the fakes; by default the
- * user is at USER_POSITION. Without `listings`, the test mocks GET /events itself.
+ * Renders and lays out the Map tab. `location` and `map` are options of the fakes, and `mapAdapter`
+ * replaces the map fake. By default the user is at USER_POSITION.
+ * Without `listings`, the test mocks GET /events itself.
  */
-export async function renderMapScreen({ listings, location, map, url } = {}) {
+export async function renderMapScreen({
+  listings,
+  location,
+  map,
+  mapAdapter,
+  ...renderOptions
+} = {}) {
   if (listings) mockApi.onGet("/events").reply(200, { items: listings, nextCursor: null });
   const adapters = {
-    map: createMapFake(map),
+    map: mapAdapter ?? createMapFake(map),
     location: createLocationFake(location ?? { permission: "granted", position: USER_POSITION }),
   };
-  await renderWithProviders(<MapRoute />, { adapters, url });
+  await renderWithProviders(<MapRoute />, { adapters, ...renderOptions });
   fireEvent(screen.getByTestId("map-screen"), "layout", {
     nativeEvent: { layout: { width: 390, height: 760 } },
   });

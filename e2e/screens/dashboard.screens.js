@@ -21,7 +21,10 @@ test("dashboard", async ({ page, openApp }) => {
   await captureScreen(page, "dashboard-rankings");
 
   await page.context().setOffline(true);
-  await page.getByText("You're offline").scrollIntoViewIfNeeded();
+  await page
+    .getByText(/^Last updated/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, "dashboard-offline");
 });
 

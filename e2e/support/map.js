@@ -30,14 +30,14 @@ export function disableWebGl(page) {
   });
 }
 
-/** Waits until the map is at rest with its pins loaded, and returns its camera. */
+/** Waits until the map is loaded and at rest, and returns its camera. */
 export async function waitForMap(page) {
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   await expect
     .poll(() =>
       getMap(page).evaluate(
         ({ maplibreMap: map }) =>
-          Boolean(map?.getSource("sahra-pins")) && map.loaded() && !map.isMoving(),
+          Boolean(map?.getSource("sahra-user")) && map.loaded() && !map.isMoving(),
       ),
     )
     .toBe(true);
@@ -80,6 +80,15 @@ export async function moveMap(page, { lat, lng }, zoom) {
     center: [lng, lat],
     zoom,
   });
+}
+
+export async function dragMap(page, { fromY, toY }) {
+  const x = 60;
+  await waitForMap(page);
+  await page.mouse.move(x, fromY);
+  await page.mouse.down();
+  await page.mouse.move(x, toY, { steps: 4 });
+  await page.mouse.up();
 }
 
 export function getCards(page, name = /,/) {

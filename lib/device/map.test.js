@@ -1,23 +1,18 @@
 import "@rnmapbox/maps/setup-jest";
 
-import { CircleLayer, MapView, MarkerView, ShapeSource, SymbolLayer } from "@rnmapbox/maps";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { CircleLayer, MapView, MarkerView, SymbolLayer } from "@rnmapbox/maps";
+import { act, render, screen } from "@testing-library/react-native";
 import { NativeModules, View } from "react-native";
 
+import { emitMapChange, emitMapEvent, getPinSource, layOutMap } from "../../dev/testing/mapbox";
 import { buildPinCollection, buildUserCollection, groupListingsIntoPins } from "../domain/mapPins";
-import { buildPinLayers, PIN_SOURCE_ID, USER_LAYERS } from "../theme/mapLayers";
+import { buildPinLayers, USER_LAYERS } from "../theme/mapLayers";
 import { mapAdapter } from "./map";
 
 const { RNMBXModule, RNMBXCameraModule } = NativeModules;
 const CAMERA = { center: { lat: 25.2, lng: 55.27 }, zoom: 12 };
 const PINS = groupListingsIntoPins([{ id: "oud", kind: "live_music", lat: 25.186, lng: 55.264 }]);
 const PRESS_COORDINATES = { latitude: 25.186, longitude: 55.264 };
-
-// The library's Jest setup omits these event types.
-Object.assign(RNMBXModule.EventTypes, {
-  CameraChanged: "CameraChanged",
-  MapLoadingError: "MapLoadingError",
-});
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -42,28 +37,14 @@ function renderSurface(overrides) {
     ...overrides,
   };
   render(<mapAdapter.Surface {...props} />);
-  fireEvent(screen.getByTestId("mapbox-map"), "layout", {
-    nativeEvent: { layout: { width: 390, height: 760 } },
-  });
+  layOutMap();
   return props;
 }
 
 const getMapProps = () => screen.UNSAFE_getByType(MapView).instance.props;
 
-function getPinSource() {
-  return screen.UNSAFE_getAllByType(ShapeSource).find(({ props }) => props.id === PIN_SOURCE_ID);
-}
-
-function emitMapChange(type) {
-  fireEvent(screen.getByTestId("mapbox-map"), "mapChange", {
-    nativeEvent: { type, payload: "{}" },
-  });
-}
-
 function emitCameraChange(center, zoom) {
-  fireEvent(screen.getByTestId("mapbox-map"), "cameraChanged", {
-    nativeEvent: { payload: JSON.stringify({ properties: { center, zoom } }) },
-  });
+  emitMapEvent("cameraChanged", { payload: JSON.stringify({ properties: { center, zoom } }) });
 }
 
 describe("initialize", () => {
