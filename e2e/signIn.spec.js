@@ -42,7 +42,7 @@ test("signing in to add to a plan returns to the same event screen", async ({
   await signInThroughUi(page, api, LOGINS.guest);
 
   await expect(page.getByRole("dialog")).toBeVisible();
-  await page.getByRole("button", { name: "Dismiss" }).click({ position: { x: 10, y: 10 } });
+  await page.keyboard.press("Escape");
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("tab", { name: "Weekend" })).toBeVisible();
 });

@@ -77,9 +77,9 @@ test("closing sign-in after a revoked session signs out", async () => {
 
 test("a 401 for another token does not end the session", async () => {
   await renderSignedInProfile();
-  mockApi.onGet("/notifications").reply(401, buildRefusal("not_signed_in"));
+  mockApi.onGet("/me").reply(401, buildRefusal("not_signed_in"));
 
-  const request = httpClient.get("/notifications", { headers: { Authorization: "Bearer old" } });
+  const request = httpClient.get("/me", { headers: { Authorization: "Bearer old" } });
 
   await expect(request).rejects.toThrow("401");
   expect(useAccountStore.getState().isExpired).toBe(false);
