@@ -74,7 +74,7 @@ test("an event that was opened before opens offline", async ({ page, api, openAp
   await page.reload();
 
   await expect(page.getByText(event.description)).toBeVisible();
-  await expect(page.getByText(/^Last updated/)).toBeVisible();
+  await expect(page.getByRole("status").getByText(/^Last updated/)).toBeVisible();
 });
 
 test.describe("on a phone set to London", () => {

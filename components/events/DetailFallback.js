@@ -17,7 +17,7 @@ function isMalformedLink(query) {
   return getRefusalCode(query.error) === "invalid_input";
 }
 
-function isUnlisted(query) {
+export function isUnlisted(query) {
   return UNLISTED_CODES.includes(getRefusalCode(query.error)) || isMalformedLink(query);
 }
 

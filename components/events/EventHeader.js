@@ -11,7 +11,7 @@ import LiveBadge from "./LiveBadge";
 
 export const HEADER_HEIGHT = 366;
 
-const STATUS_BAR_SHADE = ["rgba(18, 12, 10, 0.6)", "rgba(18, 12, 10, 0)"];
+const STATUS_BAR_SHADE = [0.65, 0.4, 0.12, 0].map((opacity) => `rgba(18, 12, 10, ${opacity})`);
 // Text sits on maroon at 80% opacity or more, which keeps it legible over a white photo.
 const CLEAR_MAROON = "rgba(58, 10, 8, 0)";
 const TEXT_MAROON = "rgba(58, 10, 8, 0.8)";
@@ -63,7 +63,7 @@ export default function EventHeader({ cover, photos, title, subtitle, isLive = f
     <View className="justify-end bg-maroon" style={{ minHeight: HEADER_HEIGHT }}>
       <PhotoPager cover={cover} photos={photos} onPageChange={setPageIndex} />
       <View className="pointer-events-none absolute inset-x-0 top-0">
-        <StyledGradient colors={STATUS_BAR_SHADE} style={{ height: insets.top + 56 }} />
+        <StyledGradient colors={STATUS_BAR_SHADE} style={{ height: insets.top + 88 }} />
       </View>
       <View className="pointer-events-none" style={{ marginTop: insets.top + 60 }}>
         <StyledGradient

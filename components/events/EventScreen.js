@@ -1,6 +1,6 @@
 import { router, useFocusEffect, useIsFocused } from "expo-router";
 import { useCallback, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { getTimeZoneLabel } from "../../lib/domain/dubaiTime";
 import { getEventKindLabel } from "../../lib/domain/eventKinds";
@@ -23,10 +23,13 @@ import AppText from "../ui/AppText";
 import Divider from "../ui/Divider";
 import LastUpdatedNotice from "../ui/LastUpdatedNotice";
 import PullToRefresh from "../ui/PullToRefresh";
-import DetailFallback, { hasDetail } from "./DetailFallback";
+import { hasDetail } from "./DetailFallback";
+import EventFallback from "./EventFallback";
 import EventHeader from "./EventHeader";
 import FactRow from "./FactRow";
 import HeroScreen from "./HeroScreen";
+
+const BUTTON_ICON_MIN_WIDTH = 375;
 
 function EventFacts({ event, now }) {
   const { venue } = event;
@@ -59,6 +62,7 @@ function EventActions({ event, cover }) {
   const isFocused = useIsFocused();
   const requireSignIn = useRequireSignIn();
   const [isPlanSheetRequested, setIsPlanSheetRequested] = useState(false);
+  const hasRoomForIcon = useWindowDimensions().width >= BUTTON_ICON_MIN_WIDTH;
 
   // The sheet opens on returning from sign-in, unless the guest returns signed out.
   useFocusEffect(
@@ -83,7 +87,12 @@ function EventActions({ event, cover }) {
   return (
     <>
       <ActionFooter>
-        <ActionButton variant="tonal" icon="add" label="Add to a plan" onPress={addToPlan} />
+        <ActionButton
+          variant="tonal"
+          icon={hasRoomForIcon ? "add" : undefined}
+          label="Add to a plan"
+          onPress={addToPlan}
+        />
         <ActionButton label="Book a table" onPress={bookTable} />
       </ActionFooter>
       {isSignedIn && (
@@ -100,7 +109,7 @@ function EventActions({ event, cover }) {
 export default function EventScreen({ eventId }) {
   const query = useEventQuery(eventId);
   const now = useNow();
-  if (!hasDetail(query)) return <DetailFallback query={query} />;
+  if (!hasDetail(query)) return <EventFallback eventId={eventId} query={query} />;
 
   const event = query.data;
   const { venue } = event;

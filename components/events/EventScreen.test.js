@@ -1,7 +1,13 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { advanceTime, mockApi, renderWithProviders, TEST_API_URL } from "../../dev/testing";
-import { buildEventDetail, buildPublicVenue, toJanuaryInstant } from "../../dev/testing/listings";
+import {
+  buildEventDetail,
+  buildListing,
+  buildPublicVenue,
+  toJanuaryInstant,
+} from "../../dev/testing/listings";
+import { queryClient } from "../../lib/hooks/queryClient";
 import EventScreen from "./EventScreen";
 import { POSTERS } from "./posters";
 
@@ -80,6 +86,16 @@ test("a cancelled event shows the server's reason", async () => {
   await renderWithProviders(<EventScreen eventId="event-5" />);
 
   expect(await screen.findByRole("heading", { name: detail })).toBeVisible();
+});
+
+test("offline, an event that was never opened shows what its listing holds", async () => {
+  queryClient.setQueryData(["listings", "slot", "tonight"], [buildListing()]);
+  mockApi.onGet("/events/event-5").networkError();
+
+  await renderWithProviders(<EventScreen eventId="event-5" />);
+
+  expect(await screen.findByRole("button", { name: "Retry" })).toBeVisible();
+  expect(screen.getByText("Tonight, 21:00–01:00")).toBeVisible();
 });
 
 test("photos page sideways", async () => {

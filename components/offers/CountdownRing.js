@@ -7,7 +7,7 @@ import { PALETTES } from "../../lib/theme/tokens";
 import AppText from "../ui/AppText";
 
 const TICK_MS = 1000;
-// The ticket is paper in both themes.
+// The ticket is light in both themes.
 const RING_PROPS = {
   size: 44,
   width: 4,

@@ -27,7 +27,9 @@ function OfferLayout({ title, children }) {
   return (
     <Screen edges={["top", "bottom"]}>
       <ScreenHeader leading="close" title={title} />
-      <ScrollView contentContainerClassName="grow gap-4 px-5 pb-5 pt-1">{children}</ScrollView>
+      <ScrollView tabIndex={0} contentContainerClassName="grow gap-4 px-5 pb-5 pt-1">
+        {children}
+      </ScrollView>
     </Screen>
   );
 }

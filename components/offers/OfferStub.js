@@ -3,13 +3,21 @@ import { View } from "react-native";
 import { formatOfferValidity } from "../../lib/domain/offerValidity";
 import EventCover from "../events/EventCover";
 import AppText from "../ui/AppText";
+import { useTicketColor, useTicketWidth } from "./ticketStyle";
+
+const FULL_COVER_MIN_WIDTH = 320;
 
 /** The top of the ticket, which names the offer in every state. */
 export default function OfferStub({ offer, cover, now }) {
   const validity = formatOfferValidity(offer, now);
+  const backgroundColor = useTicketColor();
+  const coverSize = useTicketWidth() < FULL_COVER_MIN_WIDTH ? 56 : 84;
 
   return (
-    <View className="flex-row items-center gap-3 rounded-t-corner28 bg-paper py-5 pl-6 pr-5">
+    <View
+      className="flex-row items-center gap-3 rounded-t-corner28 py-5 pl-6 pr-5"
+      style={{ backgroundColor }}
+    >
       <View className="flex-1">
         <AppText role="heading" aria-level={2} variant="headline" color="ink" className="mb-1">
           {offer.title}
@@ -21,7 +29,7 @@ export default function OfferStub({ offer, cover, now }) {
           {validity === "ended" ? "Ended" : `Valid ${validity}`}
         </AppText>
       </View>
-      <EventCover event={cover} size={84} />
+      <EventCover event={cover} size={coverSize} />
     </View>
   );
 }

@@ -15,26 +15,33 @@ import { useAnnouncement } from "../ui/announcement";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import OfferStub from "./OfferStub";
+import { useTicketWidth } from "./ticketStyle";
 
 const TEAR_DEGREES = 2;
 const TEAR_OFFSET = 11;
-const COUNT_STEP_COUNT = 20;
-const COUNT_STEP_MS = 30;
+const TORN_PART_ASPECT_RATIO = 0.92;
+const COUNT_DURATION_MS = 600;
+const COUNT_INTERVAL_MS = 30;
 const FILS_PER_DIRHAM = 100;
+const MAX_AMOUNT_FONT_SIZE = 72;
+const CHARACTER_WIDTH_EM = 0.6;
+const HORIZONTAL_PADDING = 48;
 
-/** Counts from zero to amount in whole dirhams over 600 ms. */
+/** Counts from zero to amount in whole dirhams. */
 function useCountedAmount(amount) {
-  const [step, setStep] = useState(useReducedMotion() ? COUNT_STEP_COUNT : 0);
-  const isCounting = step < COUNT_STEP_COUNT;
+  const [progress, setProgress] = useState(useReducedMotion() ? 1 : 0);
+  const isCounting = progress < 1;
 
   useEffect(() => {
     if (!isCounting) return undefined;
-    const timerId = setInterval(() => setStep((previousStep) => previousStep + 1), COUNT_STEP_MS);
+    const startTime = performance.now();
+    const updateProgress = () => setProgress((performance.now() - startTime) / COUNT_DURATION_MS);
+    const timerId = setInterval(updateProgress, COUNT_INTERVAL_MS);
     return () => clearInterval(timerId);
   }, [isCounting]);
 
   if (!isCounting) return amount;
-  const dirhams = Math.floor((toFils(amount) * step) / COUNT_STEP_COUNT / FILS_PER_DIRHAM);
+  const dirhams = Math.floor((toFils(amount) * progress) / FILS_PER_DIRHAM);
   return toDecimalString(dirhams * FILS_PER_DIRHAM);
 }
 
@@ -59,7 +66,10 @@ export default function RedeemedTicket({ offer, cover, redemption, now }) {
   const { savedAmount, redeemedAt } = redemption;
   const countedAmount = useCountedAmount(savedAmount);
   const tearStyle = useTearStyle();
-  const shadow = useShadow("floating");
+  const shadow = useShadow("card");
+  const ticketWidth = useTicketWidth();
+  const textWidthEm = formatAed(savedAmount).length * CHARACTER_WIDTH_EM;
+  const fontSize = Math.min(MAX_AMOUNT_FONT_SIZE, (ticketWidth - HORIZONTAL_PADDING) / textWidthEm);
 
   useAnnouncement(`Redeemed. You saved ${formatAed(savedAmount)}.`);
   useEffect(() => {
@@ -76,7 +86,10 @@ export default function RedeemedTicket({ offer, cover, redemption, now }) {
         </View>
       </View>
       <Animated.View style={tearStyle}>
-        <View className="min-h-[336px] justify-between gap-8 overflow-hidden rounded-b-corner28 bg-gold px-6 pb-6 pt-9">
+        <View
+          className="justify-between gap-4 rounded-b-corner28 bg-gold px-6 pb-6 pt-8"
+          style={{ minHeight: ticketWidth * TORN_PART_ASPECT_RATIO }}
+        >
           <Notch className="-left-3 -top-3" />
           <Notch className="-right-3 -top-3" />
           <View className="flex-row items-center gap-2">
@@ -95,6 +108,7 @@ export default function RedeemedTicket({ offer, cover, redemption, now }) {
               color="onEmber"
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={{ fontSize }}
             >
               {formatAed(countedAmount)}
             </AppText>

@@ -10,23 +10,33 @@ import { useOfferCode } from "../../lib/hooks/offerCode";
 import { PALETTES } from "../../lib/theme/tokens";
 import AppText from "../ui/AppText";
 import CountdownRing from "./CountdownRing";
+import { useTicketColor, useTicketWidth } from "./ticketStyle";
 
-export const QR_SIZE = 224;
+const QR_SIZE = 224;
 
 // The QR has 33 modules a side, and a scanner needs a blank margin of four.
 const QUIET_ZONE = Math.ceil((4 * QR_SIZE) / 33);
 const QR_FRAME_STYLE = { width: QR_SIZE, height: QR_SIZE, margin: QUIET_ZONE };
-const CODE_STYLE = { letterSpacing: 3 };
+const MAX_CODE_FONT_SIZE = 56;
+// The width of the widest code, "WWWWWW", with its letter spacing and margins.
+const WIDEST_CODE_EM = 6.6;
 const CODE_FADE = FadeIn.duration(120);
 
 const OfferQr = memo(function OfferQr({ text }) {
-  const { ink, paper } = PALETTES.light;
-  return <QRCode value={text} size={QR_SIZE} color={ink} backgroundColor={paper} />;
+  return (
+    <QRCode
+      value={text}
+      size={QR_SIZE}
+      color={PALETTES.light.ink}
+      backgroundColor={useTicketColor()}
+    />
+  );
 });
 
 /** The QR, the six characters and the countdown. The screen is at full brightness meanwhile. */
 export default function RotatingCode({ offerSecret }) {
   const { code, codeWindow, secondCount } = useOfferCode(offerSecret);
+  const fontSize = Math.min(MAX_CODE_FONT_SIZE, useTicketWidth() / WIDEST_CODE_EM);
   useRaisedBrightness();
 
   return (
@@ -34,7 +44,7 @@ export default function RotatingCode({ offerSecret }) {
       <View accessible role="img" aria-label="QR code for staff to scan" style={QR_FRAME_STYLE}>
         {code && <OfferQr text={buildQrText(offerSecret.id, code)} />}
       </View>
-      <View className="min-h-[60px] px-3">
+      <View className="min-h-[60px]">
         {code && (
           <Animated.View key={code} entering={CODE_FADE}>
             <AppText
@@ -44,7 +54,7 @@ export default function RotatingCode({ offerSecret }) {
               color="ink"
               numberOfLines={1}
               adjustsFontSizeToFit
-              style={CODE_STYLE}
+              style={{ fontSize, letterSpacing: 3 }}
             >
               {code}
             </AppText>

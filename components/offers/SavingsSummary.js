@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { formatAed } from "../../lib/domain/money";
 import { usePalette } from "../../lib/theme/palette";
@@ -6,6 +6,7 @@ import AppText from "../ui/AppText";
 import LogoMark from "../ui/LogoMark";
 import StyledGradient from "../ui/StyledGradient";
 
+const FULL_MARK_MIN_WIDTH = 375;
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 1 };
 
@@ -16,6 +17,7 @@ export function describeSavings({ monthSavedAmount, totalSavedAmount }) {
 /** This month's and all-time savings on the maroon card. */
 export default function SavingsSummary({ savings }) {
   const palette = usePalette();
+  const markSize = useWindowDimensions().width < FULL_MARK_MIN_WIDTH ? 56 : 104;
 
   return (
     <StyledGradient
@@ -35,7 +37,7 @@ export default function SavingsSummary({ savings }) {
           {formatAed(savings.totalSavedAmount)} all time
         </AppText>
       </View>
-      <LogoMark size={104} />
+      <LogoMark size={markSize} />
     </StyledGradient>
   );
 }

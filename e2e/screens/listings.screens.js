@@ -99,6 +99,15 @@ test("cancelled event", async ({ page, api, openApp, queryDatabase }) => {
   await captureScreen(page, "event-cancelled");
 });
 
+test("Event detail offline, from its listing", async ({ page, api, openApp }) => {
+  await openApp("/");
+  await waitForStoredQuery(page, "tonight");
+  await disconnectApi(page, api);
+  await getListingCard(page, "Dune Frequency").click();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "event-from-listing");
+});
+
 test("Event detail while loading", async ({ page, api, openApp }) => {
   const event = await findTonightEvent(api, "Oud After Dark");
   await page.route(`${api.url}/events/*`, () => {});

@@ -1,4 +1,4 @@
-import { queryOptions, usePrefetchQuery, useQuery } from "@tanstack/react-query";
+import { queryOptions, usePrefetchQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
@@ -50,6 +50,15 @@ export const buildOfferQueryOptions = (id) => buildDetailQueryOptions("offer", i
 
 export function useEventQuery(eventId) {
   return useQuery(buildEventQueryOptions(eventId));
+}
+
+/** Returns the event's listing from any list in memory, or undefined. It does not subscribe. */
+export function useCachedListing(eventId) {
+  const queryClient = useQueryClient();
+  return ["slot", "night"]
+    .flatMap((listType) => queryClient.getQueriesData({ queryKey: ["listings", listType] }))
+    .flatMap(([, listings]) => listings ?? NO_LISTINGS)
+    .find((listing) => listing.id === eventId);
 }
 
 export function useVenueQuery(venueId) {

@@ -3,8 +3,7 @@
 import asyncio
 import gzip
 import hashlib
-from collections import defaultdict
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from pydantic_core import to_json
@@ -23,21 +22,24 @@ class EncodedListings:
     body: bytes
     gzipped_body: bytes
     etag: str
-    queried_at: datetime
-
-    def is_fresh(self, now: datetime) -> bool:
-        # The absolute value also expires an entry after the clock was set back.
-        return abs(now - self.queried_at) < MAX_AGE
 
 
-@dataclass
+@dataclass(frozen=True)
 class CacheEntry:
-    listings: EncodedListings | None = None
-    lock: asyncio.Lock = field(default_factory=asyncio.Lock)
+    """Concurrent requests await one task, so they share its query and also its failure."""
+
+    task: asyncio.Task[EncodedListings]
+    created_at: datetime
+
+    def is_usable(self, now: datetime) -> bool:
+        has_failed = self.task.done() and (self.task.cancelled() or self.task.exception())
+        # The absolute value also expires an entry after the clock was set back.
+        return abs(now - self.created_at) < MAX_AGE and not has_failed
 
 
-async def encode_listings(context: AppContext, listing_filter: ListingFilter) -> EncodedListings:
-    now = context.clock.get_now()
+async def encode_listings(
+    context: AppContext, listing_filter: ListingFilter, now: datetime
+) -> EncodedListings:
     async with context.session_factory() as session:
         items = await list_events(session, listing_filter, now=now)
     body = to_json({"items": items, "nextCursor": None})
@@ -46,23 +48,22 @@ async def encode_listings(context: AppContext, listing_filter: ListingFilter) ->
         gzipped_body=await asyncio.to_thread(gzip.compress, body, GZIP_LEVEL, mtime=0),
         # Weak, because the plain and gzipped bodies share it. Equal in every process.
         etag=f'W/"{hashlib.sha256(body).hexdigest()[:32]}"',
-        queried_at=now,
     )
 
 
 async def get_encoded_listings(
     context: AppContext, listing_filter: ListingFilter
 ) -> EncodedListings:
-    """Return fresh listings. Concurrent requests for a stale entry share one query."""
-    entries: dict[ListingFilter, CacheEntry] = context.caches.setdefault(
-        "listings", defaultdict(CacheEntry)
-    )
-    entry = entries[listing_filter]
+    entries: dict[ListingFilter, CacheEntry] = context.caches.setdefault("listings", {})
+    now = context.clock.get_now()
+
+    # Reinserting keeps the dictionary ordered from least to most recently used.
+    entry = entries.pop(listing_filter, None)
+    if entry is None or not entry.is_usable(now):
+        entry = CacheEntry(asyncio.create_task(encode_listings(context, listing_filter, now)), now)
+    entries[listing_filter] = entry
     if len(entries) > MAX_ENTRY_COUNT:
         del entries[next(iter(entries))]
 
-    now = context.clock.get_now()
-    async with entry.lock:
-        if entry.listings is None or not entry.listings.is_fresh(now):
-            entry.listings = await encode_listings(context, listing_filter)
-        return entry.listings
+    # A cancelled request must not cancel the task for the others.
+    return await asyncio.shield(entry.task)

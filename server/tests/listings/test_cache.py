@@ -1,8 +1,10 @@
 import asyncio
 from datetime import date, timedelta
+from unittest.mock import patch
 
 import pytest
 
+from sahra.core.errors import ServiceUnavailableError
 from sahra.listings.cache import MAX_ENTRY_COUNT
 
 TONIGHT_URL = "/events?slot=tonight"
@@ -86,3 +88,12 @@ async def test_entry_count_is_bounded(client, context):
         await client.get(f"/events?night={date(2027, 1, 1) + timedelta(days=day_count)}")
 
     assert len(context.caches["listings"]) == MAX_ENTRY_COUNT
+
+
+async def test_failed_query_is_not_cached(client):
+    with patch("sahra.listings.cache.list_events", side_effect=ServiceUnavailableError):
+        failed_response = await client.get(TONIGHT_URL)
+
+    response = await client.get(TONIGHT_URL)
+
+    assert (failed_response.status_code, response.status_code) == (503, 200)
