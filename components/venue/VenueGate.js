@@ -13,6 +13,7 @@ import { useAccountStore, useCanShowAccountScreens } from "../../lib/session/acc
 import { selectVenue, useVenueModeStore } from "../../lib/session/venueMode";
 import SecondFactorStep from "../accounts/SecondFactorStep";
 import SignInPrompt from "../accounts/SignInPrompt";
+import PairedDeviceEntry from "../door/PairedDeviceEntry";
 import EmptyLayout from "../ui/EmptyLayout";
 import FormScreen from "../ui/FormScreen";
 import RequestFailedLayout from "../ui/RequestFailedLayout";
@@ -113,6 +114,7 @@ export default function VenueGate({ children }) {
         header={<ScreenHeader leading="close" onLeadingPress={() => changeVenueMode(false)} />}
       >
         <SecondFactorStep purpose="sign_in" />
+        <PairedDeviceEntry />
       </FormScreen>
     );
   }
