@@ -91,13 +91,13 @@ export default function ForgotPinScreen() {
     >
       <StepTitle
         title="Ask a manager"
-        message={`Only a manager of ${pairing.venueName} can set a new PIN.`}
+        message={`A manager of ${pairing.venueName} can set a new PIN in two ways.`}
       />
       <SettingsGroup className="mt-2" footer="Scans and arrivals saved on this device are kept.">
         <SettingsRow
           icon="phone-portrait-outline"
           label="On their own phone"
-          detail="In venue mode: Settings, Door PIN, Forgot PIN. The new PIN works here at once."
+          detail="In venue mode: Settings, Door PIN, Forgot PIN."
         />
         <SettingsRow
           icon="mail-outline"

@@ -13,7 +13,6 @@ export default function NumericKeypad({ isDisabled, onDigit, onDelete }) {
   const keyClasses = `items-center justify-center rounded-cornerFull ${
     isShortWindow ? "h-14 w-[72px]" : "h-[72px] w-[72px]"
   }`;
-  const color = isDisabled ? "outline" : "foreground";
 
   function pressKey(onPress) {
     playSelectionHaptic();
@@ -26,10 +25,10 @@ export default function NumericKeypad({ isDisabled, onDigit, onDelete }) {
         key={digit}
         aria-label={digit}
         disabled={isDisabled}
-        className={`${keyClasses} ${isDisabled ? "bg-container" : "bg-containerHigh"}`}
+        className={`${keyClasses} bg-containerHigh`}
         onPress={() => pressKey(() => onDigit(digit))}
       >
-        <AppText variant="headline" weight={600} color={color}>
+        <AppText variant="headline" weight={600}>
           {digit}
         </AppText>
       </PressableScale>
@@ -37,7 +36,7 @@ export default function NumericKeypad({ isDisabled, onDigit, onDelete }) {
   }
 
   return (
-    <View className={isShortWindow ? "gap-2" : "gap-3"}>
+    <View className={isShortWindow ? "gap-2" : "gap-3"} style={{ opacity: isDisabled ? 0.4 : 1 }}>
       {DIGIT_ROWS.map((row) => (
         <View key={row} className="flex-row gap-6">
           {[...row].map(renderDigit)}
@@ -51,7 +50,7 @@ export default function NumericKeypad({ isDisabled, onDigit, onDelete }) {
           className={keyClasses}
           onPress={() => pressKey(onDelete)}
         >
-          <Icon name="backspace-outline" size={26} color={color} />
+          <Icon name="backspace-outline" size={26} />
         </PressableScale>
       </View>
     </View>

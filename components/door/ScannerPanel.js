@@ -54,7 +54,7 @@ export default function ScannerPanel() {
             icon={isCompact ? undefined : "scan-outline"}
             label={isCovered ? "Scan next" : "Scan instead"}
             disabled={isChecking}
-            className={isCompact ? "flex-1" : ""}
+            className={isCompact ? "shrink grow" : ""}
             onPress={() => startInput({ isTyped: false })}
           />
         )}
@@ -64,7 +64,7 @@ export default function ScannerPanel() {
             icon={isCompact ? undefined : "keypad"}
             label="Type a code"
             disabled={isChecking}
-            className={isCompact ? "flex-1" : ""}
+            className={isCompact ? "shrink grow" : ""}
             onPress={() => startInput({ isTyped: true })}
           />
         )}

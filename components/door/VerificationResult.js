@@ -21,7 +21,7 @@ const APPEARANCES = {
 const MIN_FULL_WINDOW_WIDTH = 390;
 const LONG_TITLE_LENGTH = 24;
 
-function ScanDetails({ result, color }) {
+function ScanDetails({ result, color, isCompact }) {
   const details = [
     ["Guest", result.guestName],
     ["Code", result.code],
@@ -35,7 +35,12 @@ function ScanDetails({ result, color }) {
           <AppText variant="detail" weight={600} color={color} maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
-          <AppText variant="section" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant={isCompact ? "item" : "section"}
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {value}
           </AppText>
         </View>
@@ -111,7 +116,7 @@ export default function VerificationResult({ result }) {
       {Boolean(result.code) && (
         <>
           <TicketPerforation lineColor={color} />
-          <ScanDetails result={result} color={color} />
+          <ScanDetails result={result} color={color} isCompact={isCompact} />
         </>
       )}
     </View>

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { BackHandler, Platform } from "react-native";
 
-import { advanceTime, mockApi, renderApp, TEST_TOKEN } from "../../dev/testing";
+import { advanceTime, mockApi, renderApp, TEST_NOW, TEST_TOKEN } from "../../dev/testing";
 import { buildDoorBooking, DOOR_TOKEN, listPostedBodies, pairPhone } from "../../dev/testing/door";
 import { useAccountStore } from "../../lib/session/account";
 import { useDoorStore } from "../../lib/session/door";
@@ -89,6 +89,14 @@ test("an ended session shows the keypad and stays in door mode", async () => {
 
   expect(screen.getByText("Enter the door PIN")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Close" })).toBeNull();
+});
+
+test("a PIN reset on another phone releases the mirrored lockout", async () => {
+  mockApi.onGet("/door/bookings").reply(401, { code: "door_session_ended" });
+
+  await launchPairedPhone({ doorState: { lockedUntil: Date.parse(TEST_NOW) + 200_000 } });
+
+  expect(screen.getByLabelText("1")).toBeEnabled();
 });
 
 test("a wrong PIN does not exit", async () => {

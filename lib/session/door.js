@@ -49,7 +49,10 @@ export async function callWithDoorToken(sendRequest) {
   try {
     return await sendRequest(doorToken);
   } catch (error) {
-    if (error.response?.status === 401) useDoorStore.setState({ refusedToken: doorToken });
+    if (error.response?.status === 401 && doorToken === useDoorStore.getState().doorToken) {
+      // A PIN change, the usual cause, has also cleared the lockout on the server.
+      useDoorStore.setState({ refusedToken: doorToken, lockedUntil: null });
+    }
     throw error;
   }
 }
