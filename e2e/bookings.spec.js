@@ -156,3 +156,30 @@ test("a message that failed offline survives a restart and is sent once", async 
     await queryDatabase("SELECT body FROM messages WHERE booking_id = $1", [booking.id]),
   ).toEqual([{ body: "Running ten minutes late" }]);
 });
+
+test("a long chat opens at its newest message and scrolls to its oldest", async ({
+  page,
+  api,
+  openApp,
+  queryDatabase,
+}) => {
+  const token = await api.signIn(LOGINS.secondGuest);
+  const booking = await requestTable(api, token);
+  await queryDatabase(
+    `INSERT INTO messages (id, booking_id, sender_id, side, body, sent_at)
+     SELECT gen_random_uuid(), id, profile_id, 'guest', 'Message ' || number, created_at
+     FROM bookings, generate_series(1, 70) AS number WHERE id = $1 ORDER BY number`,
+    [booking.id],
+  );
+  await openApp(`/booking/${booking.id}`, { token });
+  await expect(page.getByText("Message 70")).toBeInViewport();
+
+  const oldestMessage = page.getByText("Message 1", { exact: true });
+  await page.getByLabel("Messages", { exact: true }).hover();
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, -2000);
+      return oldestMessage.count();
+    })
+    .toBe(1);
+});

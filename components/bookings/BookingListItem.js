@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 
-import { getBookingCover } from "../../lib/domain/bookingLabels";
+import { formatSavings, getBookingCover } from "../../lib/domain/bookingLabels";
 import { describeNotice, getDisplayStatus, STATUS_LABELS } from "../../lib/domain/bookingStatus";
 import { formatDate, formatNightAndTime } from "../../lib/domain/dubaiTime";
-import { formatAed, toFils } from "../../lib/domain/money";
 import { formatCount } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
 import EventCover from "../events/EventCover";
@@ -27,11 +26,11 @@ function AttentionLine({ icon, color, label }) {
 /** A row of the guest's bookings. A night with savings shows the amount in place of its badge. */
 export default function BookingListItem({ booking }) {
   const now = useNow();
-  const { savedAmount, unreadCount, venue } = booking;
+  const { unreadCount, venue } = booking;
   const statusLabel = STATUS_LABELS[getDisplayStatus(booking, now)];
-  const hasSavings = booking.status === "arrived" && savedAmount && toFils(savedAmount) > 0;
-  const outcomeLabel = hasSavings ? `Saved ${formatAed(savedAmount)}` : statusLabel;
-  const detail = hasSavings
+  const savingsLabel = formatSavings(booking);
+  const outcomeLabel = savingsLabel ?? statusLabel;
+  const detail = savingsLabel
     ? `${formatDate(booking.night)} · ${statusLabel}`
     : `${formatNightAndTime(booking.startsAt, now)} · ${formatCount(booking.partySize, "guest")}`;
   const noticeLabel = describeNotice(booking)?.label;
@@ -50,7 +49,7 @@ export default function BookingListItem({ booking }) {
           <AppText variant="item" numberOfLines={1} className="min-w-24 flex-1">
             {venue.name}
           </AppText>
-          {hasSavings ? (
+          {savingsLabel ? (
             <AppText variant="label" color="offer">
               {outcomeLabel}
             </AppText>

@@ -76,6 +76,7 @@ export default function BookingScreenLayout({ query, side, Actions }) {
             >
               <ScrollView
                 alwaysBounceVertical={false}
+                className="grow-0"
                 keyboardShouldPersistTaps="handled"
                 contentContainerClassName="gap-2.5 px-5 pb-2.5 pt-0.5"
               >

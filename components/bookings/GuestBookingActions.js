@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { formatSavings } from "../../lib/domain/bookingLabels";
 import { describeNotice, getDisplayStatus, isBookingOpen } from "../../lib/domain/bookingStatus";
 import { formatNightAndTime } from "../../lib/domain/dubaiTime";
 import { useBookingStatusMutation } from "../../lib/hooks/bookings";
@@ -60,7 +61,7 @@ export default function GuestBookingActions({ booking, now }) {
       )}
       {canRebook && booking.notice !== "venue_suspended" && (
         <ActionRow
-          prompt="Another time?"
+          prompt={formatSavings(booking) ?? "Another time?"}
           label="Book again"
           onPress={() => router.push(`/booking/new?venueId=${venue.id}&partySize=${partySize}`)}
         />

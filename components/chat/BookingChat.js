@@ -3,7 +3,7 @@ import { useMemo, useRef } from "react";
 import { FlatList } from "react-native";
 
 import { getDisplayStatus } from "../../lib/domain/bookingStatus";
-import { buildThreadItems } from "../../lib/domain/bookingThread";
+import { buildThreadItems, findNewestUnreadMessage } from "../../lib/domain/bookingThread";
 import { useIsAppActive } from "../../lib/hooks/appState";
 import {
   useMessageSender,
@@ -14,6 +14,7 @@ import {
 import { useIsOnline } from "../../lib/hooks/network";
 import { useMutedBookingChat } from "../../lib/hooks/notifications";
 import NextPageStatus, { fetchNextPageIfIdle } from "../ui/NextPageStatus";
+import { useAnnouncement } from "../ui/announcement";
 import AppText from "../ui/AppText";
 import RequestFailedNotice from "../ui/RequestFailedNotice";
 import SkeletonBlock from "../ui/SkeletonBlock";
@@ -59,6 +60,10 @@ export default function BookingChat({ booking, side, now }) {
   const { sendBody, retryMessage } = useMessageSender(bookingId, side);
   useMutedBookingChat(bookingId);
   useReadMarks({ bookingId, side, messagesQuery, isVisible: isFocused && isAppActive });
+
+  // The open chat mutes its notifications, which a screen reader would otherwise speak.
+  const unreadMessage = findNewestUnreadMessage(messages, side);
+  useAnnouncement(isFocused && unreadMessage && `New message: ${unreadMessage.body}`);
 
   const items = useMemo(
     () => buildThreadItems({ booking, messages, unsentMessages, hasOlderMessages }),

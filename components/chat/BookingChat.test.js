@@ -94,6 +94,16 @@ test("a retry sends the same id and leaves one message", async () => {
   expect(screen.queryByText("Not sent")).toBeNull();
 });
 
+test("a refused message is kept with the reason", async () => {
+  mockApi.onPost(PATH).reply(409, { code: "chat_closed", detail: "This chat is closed." });
+  await renderChat();
+
+  await sendMessage("See you soon");
+
+  expect(await screen.findByText("Not sent. This chat is closed.")).toBeOnTheScreen();
+  expect(screen.getByText("See you soon")).toBeOnTheScreen();
+});
+
 test("a message whose response was lost is resolved by its frame", async () => {
   mockApi.onPost(PATH).networkError();
   await renderChat();

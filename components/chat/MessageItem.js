@@ -12,13 +12,13 @@ function formatCaption({ message, isOwn, senderName }) {
   return message.readAt ? `${time} · Read` : time;
 }
 
-function FailureActions({ onRetry, onDelete }) {
+function FailureActions({ refusalReason, onRetry, onDelete }) {
   return (
     <View className="-my-2 flex-row flex-wrap items-center justify-end gap-x-3 px-1">
-      <View accessible role="alert" className="flex-row items-center gap-1">
+      <View accessible role="alert" className="shrink flex-row items-center gap-1">
         <Icon name="alert-circle" size={15} color="statusNegative" />
-        <AppText variant="caption" color="statusNegative">
-          Not sent
+        <AppText variant="caption" color="statusNegative" className="shrink">
+          {refusalReason ? `Not sent. ${refusalReason}` : "Not sent"}
         </AppText>
       </View>
       <LinkButton
@@ -46,7 +46,11 @@ export default function MessageItem({ message, isOwn, senderName, onRetry, onDel
         </AppText>
       </View>
       {message.delivery === "failed" ? (
-        <FailureActions onRetry={onRetry} onDelete={onDelete} />
+        <FailureActions
+          refusalReason={message.refusalReason}
+          onRetry={onRetry}
+          onDelete={onDelete}
+        />
       ) : (
         <AppText
           variant="caption"

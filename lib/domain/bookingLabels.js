@@ -1,4 +1,5 @@
 import { DAY_MS, formatDate, formatNight, getNight, HOUR_MS, MINUTE_MS } from "./dubaiTime";
+import { formatAed, toFils } from "./money";
 import { formatCount } from "./text";
 
 const EVENING_START_TIME = "17:00";
@@ -23,6 +24,12 @@ export function formatElapsedTime(instant, now) {
 export function describeNearbyGuests({ nearbyGuestCount, time }) {
   const guests = nearbyGuestCount ? formatCount(nearbyGuestCount, "guest") : "No guests";
   return `${guests} confirmed around ${time}`;
+}
+
+/** Returns "Saved AED 120" for an attended booking with savings that night, otherwise null. */
+export function formatSavings({ status, savedAmount }) {
+  const hasSavings = status === "arrived" && savedAmount && toFils(savedAmount) > 0;
+  return hasSavings ? `Saved ${formatAed(savedAmount)}` : null;
 }
 
 export function getFirstName(name) {

@@ -31,6 +31,11 @@ export function applyReadMark(data, { readerSide, sequence, readAt }) {
   );
 }
 
+/** Returns the first of messages, which is newest first, that readerSide has not read. */
+export function findNewestUnreadMessage(messages, readerSide) {
+  return messages.find((message) => message.side !== readerSide && !message.readAt);
+}
+
 /** "Today", "Yesterday" or "Thu 14 Jan" */
 export function formatThreadDate(date, now) {
   const today = getDubaiDate(now);

@@ -3,10 +3,10 @@ import { randomUUID } from "expo-crypto";
 import { useEffect } from "react";
 import { useShallow } from "zustand/react/shallow";
 
-import { getRefusalCode } from "../api/errors";
+import { getErrorMessage, getRefusalCode, isTransientError } from "../api/errors";
 import { fetchMessages, markMessagesRead, reportChat, sendMessage } from "../api/messages";
 import { getNow } from "../api/serverClock";
-import { applyReadMark, insertMessage } from "../domain/bookingThread";
+import { applyReadMark, findNewestUnreadMessage, insertMessage } from "../domain/bookingThread";
 import {
   addUnsentMessage,
   removeUnsentMessage,
@@ -82,7 +82,7 @@ export function useMessageSender(bookingId, side) {
       setMessageDelivery(message.id, "sent");
     },
     onError(error, { id }) {
-      setMessageDelivery(id, "failed");
+      setMessageDelivery(id, "failed", isTransientError(error) ? null : getErrorMessage(error));
       if (getRefusalCode(error) === "chat_closed") {
         queryClient.invalidateQueries({ queryKey: getBookingKey(bookingId) });
       }
@@ -112,9 +112,7 @@ export function useReadMarks({ bookingId, side, messagesQuery, isVisible }) {
     onSuccess: () => queryClient.invalidateQueries(buildListFilter(side)),
   });
   const { data: messages, dataUpdatedAt } = messagesQuery;
-  const unreadSequence = messages?.find(
-    (message) => message.side !== side && !message.readAt,
-  )?.sequence;
+  const unreadSequence = findNewestUnreadMessage(messages ?? [], side)?.sequence;
 
   useEffect(() => {
     if (isVisible && unreadSequence) mutate(unreadSequence);

@@ -7,7 +7,7 @@ export const useChatDraftStore = create(() => ({}));
 
 /**
  * Messages that the chat's query does not contain yet, oldest first, kept across restarts:
- * [{ id, bookingId, side, body, sentAt, delivery: "sending" | "sent" | "failed" }].
+ * [{ id, bookingId, side, body, sentAt, delivery: "sending" | "sent" | "failed", refusalReason }].
  */
 export const useUnsentMessageStore = create(
   persist(() => ({ messages: [] }), {
@@ -35,9 +35,11 @@ export function addUnsentMessage(message) {
   updateUnsentMessages((messages) => [...messages, message]);
 }
 
-export function setMessageDelivery(messageId, delivery) {
+export function setMessageDelivery(messageId, delivery, refusalReason = null) {
   updateUnsentMessages((messages) =>
-    messages.map((message) => (message.id === messageId ? { ...message, delivery } : message)),
+    messages.map((message) =>
+      message.id === messageId ? { ...message, delivery, refusalReason } : message,
+    ),
   );
 }
 
