@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { memo } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
@@ -50,15 +51,15 @@ function SheetLayout({ visible, onClose, title, footer, children }) {
 
   return (
     <View className="flex-1" style={{ pointerEvents: visible ? "auto" : "none" }}>
-      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          className="flex-1 bg-scrim"
-          onPress={onClose}
-        />
-      </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardView}>
+        <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            className="flex-1 bg-scrim"
+            onPress={onClose}
+          />
+        </Animated.View>
         <Animated.View style={[styles.panel, { marginTop: insets.top + 44 }, panelStyle]}>
           <View
             onAccessibilityEscape={onClose}
@@ -95,7 +96,9 @@ function SheetLayout({ visible, onClose, title, footer, children }) {
 
 /** A modal sheet. The scrim, a downward drag and Android's back button all call `onClose`. */
 export default function BottomSheet(props) {
-  const isMounted = useSheetPresence(props.visible);
+  // A Modal would stay above a screen that is pushed over its own, such as sign-in.
+  const isVisible = useIsFocused() && props.visible;
+  const isMounted = useSheetPresence(isVisible);
   if (!isMounted) return null;
 
   return (
@@ -108,7 +111,7 @@ export default function BottomSheet(props) {
     >
       <GestureHandlerRootView style={styles.root}>
         <ThemeScope>
-          <SheetLayout {...props} />
+          <SheetLayout {...props} visible={isVisible} />
         </ThemeScope>
       </GestureHandlerRootView>
     </Modal>
@@ -117,6 +120,6 @@ export default function BottomSheet(props) {
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  keyboardView: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  keyboardView: { flex: 1, justifyContent: "flex-end" },
   panel: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
@@ -10,10 +10,15 @@ const DEFAULT_COVERS = [
   require("../../assets/covers/ladies_night_09.webp"),
 ];
 
+// On a short screen the covers shrink, which keeps the button in view.
+const SHORT_WINDOW_HEIGHT = 700;
+const SHRUNK_STYLE = { marginVertical: -40, transform: [{ scale: 0.6 }] };
+
 function FannedCovers({ covers: [leftCover, centerCover, rightCover] }) {
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const sideClasses = "absolute top-5 h-[148px] w-[116px] rounded-corner20";
   return (
-    <View className="h-[180px] w-[264px] items-center">
+    <View className="h-[180px] w-[264px] items-center" style={isShort ? SHRUNK_STYLE : undefined}>
       <StyledImage
         source={leftCover}
         className={`left-0 ${sideClasses}`}
