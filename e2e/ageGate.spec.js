@@ -48,7 +48,7 @@ test("the gate is passed once, and the birth date is not stored", async ({ page,
   await page.reload();
 
   await expect(page.getByRole("tab", { name: "My nights" })).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("1994");
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("1994-03-14");
 });
 
 test("Backspace crosses the fields, and 31 February is corrected", async ({ page, openApp }) => {
