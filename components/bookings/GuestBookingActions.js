@@ -6,6 +6,7 @@ import { formatSavings } from "../../lib/domain/bookingLabels";
 import { describeNotice, getDisplayStatus, isBookingOpen } from "../../lib/domain/bookingStatus";
 import { formatNightAndTime } from "../../lib/domain/dubaiTime";
 import { useBookingStatusMutation } from "../../lib/hooks/bookings";
+import ActionButton from "../ui/ActionButton";
 import AppText from "../ui/AppText";
 import ConfirmationSheet from "../ui/ConfirmationSheet";
 import LinkButton from "../ui/LinkButton";
@@ -47,14 +48,16 @@ export default function GuestBookingActions({ booking, now }) {
   return (
     <>
       {notice && (
-        <NoticeBanner
-          tone="warning"
-          title={notice.title}
-          message={notice.message}
-          actionLabel="Cancel booking"
-          busy={mutation.isPending}
-          onAction={cancelBooking}
-        />
+        <>
+          <NoticeBanner tone="warning" title={notice.title} message={notice.message} />
+          <ActionButton
+            compact
+            variant="destructive"
+            label="Cancel booking"
+            busy={mutation.isPending}
+            onPress={cancelBooking}
+          />
+        </>
       )}
       {isOpen && !isSheetVisible && (
         <RequestFailedNotice error={mutation.error} onRetry={cancelBooking} />

@@ -1,9 +1,12 @@
 import { useIsFocused } from "expo-router";
 import { useMemo, useRef } from "react";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
-import { getDisplayStatus } from "../../lib/domain/bookingStatus";
-import { buildThreadItems, findNewestUnreadMessage } from "../../lib/domain/bookingThread";
+import {
+  buildThreadItems,
+  describeEmptyChat,
+  findNewestUnreadMessage,
+} from "../../lib/domain/bookingThread";
 import { useIsAppActive } from "../../lib/hooks/appState";
 import {
   useMessageSender,
@@ -38,13 +41,11 @@ function ThreadStatus({ query, booking, side, now }) {
   if (query.isLoadingError || (query.isRefetchError && isOnline)) {
     return <RequestFailedNotice error={query.error} onRetry={query.refetch} />;
   }
-  const hasMessages = query.data.length > 0 || (side === "venue" && booking.note !== "");
-  if (hasMessages || getDisplayStatus(booking, now) !== "requested") return null;
+  const hint = query.data.length === 0 && describeEmptyChat(booking, side, now);
+  if (!hint) return null;
   return (
-    <AppText variant="detail" color="foregroundSubtle" className="px-6 py-2 text-center">
-      {side === "guest"
-        ? `Your request is with ${booking.venue.name}. Anything to add? Send them a message.`
-        : "Need to check something before you answer? Send a message."}
+    <AppText variant="detail" color="foregroundSubtle" className="px-6 py-3 text-center">
+      {hint}
     </AppText>
   );
 }
@@ -80,17 +81,27 @@ export default function BookingChat({ booking, side, now }) {
       <FlatList
         ref={listRef}
         inverted
+        role="region"
         aria-label="Messages"
         tabIndex={0}
         data={items}
         renderItem={({ item }) => (
-          <ThreadItem item={item} booking={booking} side={side} now={now} onRetry={retryMessage} />
+          // Padding and not a gap, which the list would leave out of its row measurements.
+          <View className="py-[5px]">
+            <ThreadItem
+              item={item}
+              booking={booking}
+              side={side}
+              now={now}
+              onRetry={retryMessage}
+            />
+          </View>
         )}
         initialNumToRender={16}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         className="flex-1"
-        contentContainerClassName="grow justify-end gap-2.5 px-5 pb-1 pt-1"
+        contentContainerClassName="grow justify-end px-5 py-2"
         onEndReached={() => fetchNextPageIfIdle(messagesQuery)}
         ListHeaderComponent={
           <ThreadStatus query={messagesQuery} booking={booking} side={side} now={now} />

@@ -1,4 +1,4 @@
-import { listStatusChanges } from "./bookingStatus";
+import { getDisplayStatus, listStatusChanges } from "./bookingStatus";
 import { addDays, formatDate, getDubaiDate } from "./dubaiTime";
 import { createTextSchema } from "./text";
 
@@ -41,6 +41,21 @@ export function formatThreadDate(date, now) {
   const today = getDubaiDate(now);
   if (date === today) return "Today";
   return date === addDays(today, -1) ? "Yesterday" : formatDate(date);
+}
+
+/** Returns the hint for side in a chat without messages, or null when it needs none. */
+export function describeEmptyChat(booking, side, now) {
+  const hintsByStatus = {
+    requested: {
+      guest: `Your request is with ${booking.venue.name}. Anything to add? Send them a message.`,
+      venue: booking.note ? null : "Need to check something before you answer? Send a message.",
+    },
+    no_reply: {
+      guest: `${booking.venue.name} didn’t reply in time, so this table isn’t booked.`,
+      venue: "This request wasn’t answered before its time.",
+    },
+  };
+  return hintsByStatus[getDisplayStatus(booking, now)]?.[side] ?? null;
 }
 
 function toMessageItem(message) {
