@@ -1,17 +1,14 @@
 import re
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Request, Response
+from fastapi import APIRouter, Request, Response
 
 from sahra.core.dependencies import DatabaseSession, Now, read_context
-from sahra.core.errors import InvalidInputError
-from sahra.core.schemas import CalendarDate, Page
-from sahra.events.models import EventKind
+from sahra.core.schemas import Page
 from sahra.listings.cache import EncodedListings, get_encoded_listings
-from sahra.listings.schemas import EventDetail, EventSlot, Listing, OfferDetail, VenueDetail
+from sahra.listings.query_string import build_openapi_parameters, parse_listing_filter
+from sahra.listings.schemas import EventDetail, Listing, OfferDetail, VenueDetail
 from sahra.listings.service import (
-    ListingFilter,
     get_event_detail,
     get_offer_detail,
     get_venue_detail,
@@ -40,24 +37,14 @@ def build_listings_response(request: Request, listings: EncodedListings) -> Resp
     "/events",
     response_model=Page[Listing],
     responses={304: {"description": "The listings match If-None-Match."}},
+    openapi_extra={"parameters": build_openapi_parameters()},
 )
-async def list_public_events(
-    request: Request,
-    slot: EventSlot | None = None,
-    night: CalendarDate | None = None,
-    kind: EventKind | None = None,
-    include_live: Annotated[bool, Query(alias="includeLive")] = False,
-) -> Response:
+async def list_public_events(request: Request) -> Response:
     """All listings of a slot (tonight by default) or a night, by venue and start, in one page.
 
     `includeLive` adds the events that are running now.
     """
-    if slot and night:
-        raise InvalidInputError(
-            f"slot={slot} and night={night} are mutually exclusive",
-            fields={"night": "Choose a slot or a night, not both."},
-        )
-    listing_filter = ListingFilter(night or slot or EventSlot.TONIGHT, kind, include_live)
+    listing_filter = parse_listing_filter(request.scope["query_string"])
     listings = await get_encoded_listings(read_context(request), listing_filter)
     return build_listings_response(request, listings)
 
