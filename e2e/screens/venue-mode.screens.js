@@ -12,6 +12,11 @@ const AS_MANAGER = { signedInAs: LOGINS.manager };
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
+async function waitForSnackbarExit(page, message) {
+  await page.getByText(message).waitFor();
+  await page.getByText(message).waitFor({ state: "hidden" });
+}
+
 test("events", async ({ page, openApp }) => {
   await openApp("/venue/events", AS_MANAGER);
   await expect(getButton(page, /^Oud After Dark/).first()).toBeVisible();
@@ -75,6 +80,7 @@ test("new weekly event with an offer", async ({ page, openApp }) => {
   await captureScreen(page, "venue-event-weekly");
 
   await getButton(page, "Publish").click();
+  await waitForSnackbarExit(page, "4 nights published");
   await getButton(page, /^Pink Hour/)
     .first()
     .click();
@@ -102,6 +108,7 @@ test("venue offers", async ({ page, openApp, queryDatabase }) => {
 
   await getField(page, "Offer price").fill("849");
   await getButton(page, "Save offer").click();
+  await waitForSnackbarExit(page, "Offer saved");
   await expect(getButton(page, /^Pause Three courses/)).toBeVisible();
   await captureScreen(page, "venue-offers");
 });
