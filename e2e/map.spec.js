@@ -7,6 +7,7 @@ import {
   listDrawnFeatures,
   LOCATION_GRANTED,
   moveMap,
+  readCamera,
   tapFeature,
   waitForMap,
 } from "./support/map";
@@ -39,7 +40,7 @@ function scrollPager(page, pageCount) {
 
 async function expectMapCenter(page, { lat, lng }) {
   await expect
-    .poll(async () => (await waitForMap(page)).center)
+    .poll(async () => (await readCamera(page))?.center)
     .toEqual([expect.closeTo(lng, 4), expect.closeTo(lat, 4)]);
 }
 
@@ -77,7 +78,7 @@ test.describe("with location granted", () => {
     await page.emulateMedia({ reducedMotion: "no-preference" });
     await openApp("/map");
     await expect(getCards(page).first()).toContainText("km");
-    await waitForMap(page);
+    await expect.poll(() => readCamera(page)).not.toBeNull();
     const requestUrls = [];
     page.on(
       "request",

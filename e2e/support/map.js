@@ -30,7 +30,14 @@ export function disableWebGl(page) {
   });
 }
 
-/** Waits until the map is loaded and at rest, and returns its camera. */
+/** Returns null until the map has loaded, and while it moves. */
+export function readCamera(page) {
+  return getMap(page).evaluate(({ maplibreMap: map }) =>
+    map && !map.isMoving() ? { center: map.getCenter().toArray(), zoom: map.getZoom() } : null,
+  );
+}
+
+/** Waits until the map is fully drawn and returns its camera. Needs Reduce Motion: a pulse never ends. */
 export async function waitForMap(page) {
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   await expect
@@ -41,10 +48,7 @@ export async function waitForMap(page) {
       ),
     )
     .toBe(true);
-  return getMap(page).evaluate(({ maplibreMap: map }) => ({
-    center: map.getCenter().toArray(),
-    zoom: map.getZoom(),
-  }));
+  return readCamera(page);
 }
 
 /** Returns the position and properties of each uncovered feature that layerId draws. */
