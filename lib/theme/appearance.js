@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -13,6 +13,10 @@ export const useAppearanceStore = create(
   }),
 );
 
+// One native subscription serves every text and icon, so that all of them switch together.
+const useSystemSchemeStore = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemSchemeStore.setState({ colorScheme }));
+
 export function restoreAppearance() {
   return useAppearanceStore.persist.rehydrate();
 }
@@ -24,7 +28,7 @@ export function setAppearance(preference) {
 
 /** @returns {"dark" | "light"} */
 export function useColorSchemeName() {
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemSchemeStore((state) => state.colorScheme);
   const preference = useAppearanceStore((state) => state.preference);
   if (preference !== "system") return preference;
   return systemScheme === "light" ? "light" : "dark";
