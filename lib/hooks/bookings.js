@@ -8,8 +8,6 @@ import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
 import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame } from "./realtime";
 
-export { PAGED_LIST_OPTIONS, refreshQueries };
-
 export const REQUEST_COUNTS_KEY = ["bookings", "requestCounts"];
 export const getBookingKey = (bookingId) => ["bookings", "detail", bookingId];
 

@@ -1,1 +1,0 @@
-export { default, fetchNextPageIfIdle } from "../ui/NextPageStatus";
