@@ -15,7 +15,7 @@ from sahra.core.database import create_engine
 from sahra.core.email import EmailSender
 from sahra.core.error_handlers import add_error_handlers
 from sahra.core.jobs import Job
-from sahra.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from sahra.core.middleware import BodyLimitMiddleware, NoStoreMiddleware, RequestLogMiddleware
 from sahra.core.router import router as core_router
 from sahra.core.schemas import Refusal
 from sahra.core.settings import Settings
@@ -87,6 +87,7 @@ def create_app(
     app.state.hub = hub
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies)
     for router in ROUTERS:

@@ -50,6 +50,14 @@ class EmailSender(Protocol):
         """Deliver `email`, or raise EmailUnavailableError."""
 
 
+def sanitize_header(text: str) -> str:
+    """Make users' text safe in a header.
+
+    The email package decodes an RFC 2047 encoded word ("=?...?="), which can hide a line break.
+    """
+    return " ".join(text.split()).replace("=?", "= ?")
+
+
 def build_email(
     *,
     to: str,
@@ -62,8 +70,7 @@ def build_email(
     values = {"heading": heading, "paragraphs": paragraphs, "code": code, "action": action}
     return Email(
         to=to,
-        # A subject can hold users' text, and a header must not hold line breaks.
-        subject=" ".join(subject.split()),
+        subject=sanitize_header(subject),
         text=render_template("email.txt", **values),
         html=render_template("email.html", **values),
     )

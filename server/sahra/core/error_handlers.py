@@ -49,7 +49,7 @@ def convert_exception(exception: Exception) -> DomainError:
 
 
 def build_refusal_response(error: DomainError) -> Response:
-    headers = {"Cache-Control": "no-store"}
+    headers = {}
     if error.retry_after_seconds is not None:
         headers["Retry-After"] = str(error.retry_after_seconds)
     if error.status_code == HTTPStatus.UNAUTHORIZED:

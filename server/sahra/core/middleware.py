@@ -1,9 +1,9 @@
-"""Pure ASGI middleware: request body limits and the request log."""
+"""Pure ASGI middleware: request body limits, the default cache policy and the request log."""
 
 import time
 
 import structlog
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from sahra.core.errors import DomainError
@@ -56,6 +56,21 @@ class BodyLimitMiddleware:
             return message
 
         await self.app(scope, receive_within_limit, send)
+
+
+class NoStoreMiddleware:
+    """Keeps responses out of HTTP caches, which outlive a sign-out, unless a route opts in."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_policy(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_policy if scope["type"] == "http" else send)
 
 
 class RequestLogMiddleware:

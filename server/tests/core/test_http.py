@@ -11,7 +11,7 @@ from sqlalchemy import text
 from dev.senders import InMemoryEmailSender, InMemoryPushSender
 from sahra.app import create_app
 from sahra.core.dependencies import ClientAddress, DatabaseSession
-from sahra.core.middleware import MAX_JSON_BODY_BYTES
+from sahra.core.middleware import MAX_JSON_BODY_BYTES, MAX_PHOTO_BYTES
 from sahra.core.schemas import ApiModel, Money, Text
 
 TRUSTED_PROXY = "192.0.2.1"
@@ -59,6 +59,14 @@ async def test_json_is_camel_case_with_money_as_a_decimal_string(create_client):
     assert response.json() == {"noteText": "a", "amount": "50.00"}
 
 
+async def test_only_a_route_that_opts_in_may_be_cached(client, guest_headers):
+    profile_response = await client.get("/me", headers=guest_headers)
+    listings_response = await client.get("/events")
+
+    assert profile_response.headers["Cache-Control"] == "no-store"
+    assert listings_response.headers["Cache-Control"] == "no-cache"
+
+
 async def test_length_counts_code_points(create_client):
     response = await create_client().post("/test/notes", json={"noteText": "🌙🌙🌙"})
 
@@ -101,6 +109,16 @@ async def test_oversized_body_is_refused(create_client):
     response = await create_client().post("/test/notes", content=b" " * (MAX_JSON_BODY_BYTES + 1))
 
     assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+
+
+async def test_photo_over_15_megabytes_is_refused(client, manager):
+    files = {"file": bytes(MAX_PHOTO_BYTES + 100_000)}
+
+    response = await client.post(
+        f"/venues/{manager.venue.id}/photos", files=files, headers=manager.headers
+    )
+
+    assert (response.status_code, list(response.json()["fields"])) == (413, ["file"])
 
 
 async def test_endless_chunked_body_is_refused(create_client):

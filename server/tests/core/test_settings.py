@@ -1,6 +1,7 @@
 import pytest
 from pydantic import ValidationError
 
+from sahra.__main__ import check_settings
 from sahra.core.settings import Settings
 
 REQUIRED_ENVIRONMENT = {
@@ -53,3 +54,13 @@ def test_lists_are_comma_separated(monkeypatch):
     monkeypatch.setenv("TRUSTED_PROXIES", "10.0.0.0/8, 192.0.2.1")
 
     assert Settings().trusted_proxies == ["10.0.0.0/8", "192.0.2.1"]
+
+
+def test_production_command_exits_naming_each_missing_setting(monkeypatch):
+    monkeypatch.delenv("SECRET_KEY")
+    monkeypatch.delenv("SMTP_HOST")
+
+    with pytest.raises(SystemExit) as raised:
+        check_settings()
+
+    assert raised.value.code == "SECRET_KEY: Field required\nSMTP_HOST: Field required"

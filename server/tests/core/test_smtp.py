@@ -39,6 +39,15 @@ async def test_email_arrives_as_text_and_html(create_sender, smtp_server):
     assert "Tamr &amp; Tonic" in message.get_body("html").get_content()
 
 
+@pytest.mark.parametrize("subject", ["Hi\r\nX-Injected: 1", "Hi =?utf-8?q?x=0AX-Injected:_1?="])
+async def test_subject_cannot_add_a_header(create_sender, smtp_server, subject):
+    email = build_email(to="nadia@example.com", subject=subject, heading="Hi", paragraphs=[])
+
+    await create_sender().send(email)
+
+    assert "X-Injected" not in smtp_server.messages[0]
+
+
 async def test_starttls_never_falls_back_to_plaintext(create_sender, smtp_server):
     with pytest.raises(EmailUnavailableError):
         await create_sender("starttls").send(EMAIL)

@@ -1,7 +1,8 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from sahra.notifications.models import Device
+from sahra.venues.models import VenueMember
 
 REGISTRATION = {"pushToken": "installation-1", "platform": "android"}
 
@@ -53,6 +54,21 @@ async def test_another_profile_cannot_acknowledge_a_notification(
     )
 
     assert await fetch_notifications(guest_headers) == [notification]
+
+
+async def test_removed_manager_keeps_only_notifications_of_their_own_bookings(
+    session, manager, create_booking, send_notification, fetch_notifications
+):
+    guest_booking = await create_booking(manager.venue)
+    own_booking = await create_booking(manager.venue, manager.profile)
+    await send_notification(manager.profile, booking_id=guest_booking.id)
+    await send_notification(manager.profile, booking_id=own_booking.id)
+
+    await session.execute(delete(VenueMember))
+    await session.commit()
+
+    booking_ids = [item["bookingId"] for item in await fetch_notifications(manager.headers)]
+    assert booking_ids == [str(own_booking.id)]
 
 
 async def test_registering_twice_stores_one_device(client, session, guest, guest_headers):
