@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
 import { ScrollView, View } from "react-native";
@@ -25,7 +25,7 @@ export default function AgeGateScreen() {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const ageCheckMutation = useAgeCheckMutation();
   const form = useForm({
-    resolver: zodResolver(AGE_GATE_SCHEMA),
+    resolver: standardSchemaResolver(AGE_GATE_SCHEMA),
     defaultValues: { birthDate: splitDate(null) },
     reValidateMode: "onSubmit",
   });

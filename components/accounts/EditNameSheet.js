@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 
 import { getFieldErrors } from "../../lib/api/errors";
@@ -11,7 +11,10 @@ import DisplayNameField from "./DisplayNameField";
 
 export default function EditNameSheet({ visible, displayName, onClose }) {
   const updateMutation = useUpdateProfileMutation();
-  const form = useForm({ resolver: zodResolver(nameFormSchema), values: { displayName } });
+  const form = useForm({
+    resolver: standardSchemaResolver(nameFormSchema),
+    values: { displayName },
+  });
   const { error } = updateMutation;
 
   function showFieldError(requestError) {

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 
@@ -11,7 +11,7 @@ import StepTitle from "./StepTitle";
 
 export default function EmailStep({ title, message, initialEmail, sendMutation, onSent }) {
   const form = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: standardSchemaResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
   const requestError = getFieldErrors(sendMutation.error).email ? null : sendMutation.error;

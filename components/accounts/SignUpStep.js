@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { router } from "expo-router";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
@@ -23,7 +23,7 @@ const SIGN_UP_SCHEMA = createSignUpSchema(getNow);
 export default function SignUpStep({ initialDetails, signInMutation, onSubmit }) {
   const gateBirthDate = useAgeStore((state) => state.birthDate);
   const form = useForm({
-    resolver: zodResolver(SIGN_UP_SCHEMA),
+    resolver: standardSchemaResolver(SIGN_UP_SCHEMA),
     defaultValues: {
       displayName: initialDetails?.displayName ?? "",
       birthDate: splitDate(initialDetails?.birthDate ?? gateBirthDate),

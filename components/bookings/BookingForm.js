@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useRef } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
@@ -31,7 +31,7 @@ import NightStrip from "./NightStrip";
 import RepeatRequestSheet from "./RepeatRequestSheet";
 import TimeGrid from "./TimeGrid";
 
-const resolver = zodResolver(createBookingSchema(getNow));
+const resolver = standardSchemaResolver(createBookingSchema(getNow));
 
 function getDefaultValues({ event, partySize, now }) {
   const night = getDefaultNight({ event, now });

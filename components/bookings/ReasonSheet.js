@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
@@ -7,7 +7,7 @@ import Chip from "../ui/Chip";
 import ConfirmationSheet from "../ui/ConfirmationSheet";
 import ControlledFormField from "../ui/ControlledFormField";
 
-const resolver = zodResolver(reasonSchema);
+const resolver = standardSchemaResolver(reasonSchema);
 
 /** A ConfirmationSheet with an optional reason, typed or chosen from `suggestions`. */
 export default function ReasonSheet({ suggestions, onConfirm, ...sheetProps }) {

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 
 import { pairingFormSchema } from "../../lib/domain/doorPin";
@@ -19,7 +19,7 @@ export default function PairDeviceScreen({ onPaired }) {
   const pairing = useDoorStore((state) => state.pairing);
   const mutation = usePairDeviceMutation(venue);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(pairingFormSchema),
+    resolver: standardSchemaResolver(pairingFormSchema),
     defaultValues: { name: "Front door" },
   });
   const pairDevice = handleSubmit(({ name }) => mutation.mutate(name, { onSuccess: onPaired }));

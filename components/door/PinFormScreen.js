@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
@@ -44,7 +44,7 @@ export default function PinFormScreen({ headerTitle, onSaved, onForgotPin, onFac
   const mutation = useUpdateDoorPinMutation(venue.id);
   const needsCurrentPin = Boolean(onForgotPin);
   const { control, handleSubmit, setError, trigger } = useForm({
-    resolver: zodResolver(createPinFormSchema({ needsCurrentPin })),
+    resolver: standardSchemaResolver(createPinFormSchema({ needsCurrentPin })),
     defaultValues: { currentPin: "", pin: "", repeatedPin: "" },
   });
 

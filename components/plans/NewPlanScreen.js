@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { router } from "expo-router";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
@@ -47,7 +47,7 @@ export default function NewPlanScreen({ eventId }) {
   const event = useEventQuery(eventId).data;
   const mutation = useCreatePlanMutation();
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(planFormSchema),
+    resolver: standardSchemaResolver(planFormSchema),
     defaultValues: { title: "" },
   });
   const { guardSheet, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 
 import { planFormSchema } from "../../lib/domain/plans";
@@ -12,7 +12,7 @@ import PlanTitleField from "./PlanTitleField";
 export default function RenamePlanSheet({ plan, visible, onClose }) {
   const mutation = useRenamePlanMutation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(planFormSchema),
+    resolver: standardSchemaResolver(planFormSchema),
     values: { title: plan.title },
   });
   const submitForm = handleSubmit(({ title }) =>

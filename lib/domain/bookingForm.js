@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { getBookingTimeError, isEventOnNight } from "./bookingTimes";
 import { getDubaiDate, toNightInstant } from "./dubaiTime";
@@ -15,9 +15,9 @@ const DEFAULT_PARTY_SIZE = 2;
 export function createBookingSchema(getNow) {
   return z
     .object({
-      night: z.iso.date(),
-      time: z.iso.time({ precision: -1, error: "Pick a time." }),
-      partySize: z.int().min(MIN_PARTY_SIZE).max(MAX_PARTY_SIZE),
+      night: z.string().date(),
+      time: z.string({ message: "Pick a time." }).time("Pick a time."),
+      partySize: z.number().int().min(MIN_PARTY_SIZE).max(MAX_PARTY_SIZE),
       note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
     })
     .superRefine(({ night, time }, context) => {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { createTextSchema, normalizeDigits } from "./text";
 
@@ -41,14 +41,16 @@ export function normalizePin(text) {
   return normalizeDigits(text).replace(/\s/g, "");
 }
 
-const typedPinSchema = z.string().overwrite(normalizePin);
-const pinSchema = typedPinSchema.regex(/^[0-9]{6}$/, {
-  message: "A PIN has exactly 6 digits.",
-  abort: true,
-});
-const newPinSchema = pinSchema.refine((pin) => findPinWeakness(pin) === null, {
-  error: ({ input }) => `That PIN is too easy to guess. ${findPinWeakness(input)}`,
-});
+const typedPinSchema = z.string().transform(normalizePin);
+const pinSchema = typedPinSchema.pipe(
+  z.string().regex(/^[0-9]{6}$/, "A PIN has exactly 6 digits."),
+);
+const newPinSchema = pinSchema.pipe(
+  z.string().refine(
+    (pin) => findPinWeakness(pin) === null,
+    (pin) => ({ message: `That PIN is too easy to guess. ${findPinWeakness(pin)}` }),
+  ),
+);
 
 export function createPinFormSchema({ needsCurrentPin }) {
   return z

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import {
   addDays,
@@ -44,7 +44,7 @@ const eventFormSchema = z
     description: createTextSchema({ maxLength: MAX_DESCRIPTION_LENGTH }),
     isWeekly: z.boolean(),
     weekCount: z.number().int().min(2).max(MAX_WEEK_COUNT),
-    offers: z.array(z.looseObject({})).max(MAX_OFFERS_PER_EVENT),
+    offers: z.array(z.object({}).passthrough()).max(MAX_OFFERS_PER_EVENT),
   })
   .refine((values) => getDuration(values) > 0, {
     path: ["endsAt"],

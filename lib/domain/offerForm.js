@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { addDays, formatDate, getNight, getNightEnd, getNightStart } from "./dubaiTime";
 import { parseAmount, toDecimalString, toFils } from "./money";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { MAX_PARTY_SIZE } from "./bookingForm";
 import { formatNight, getNight } from "./dubaiTime";

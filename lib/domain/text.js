@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 /** Replaces Arabic-Indic (U+0660–0669) and Persian (U+06F0–06F9) digits with ASCII digits. */
 export function normalizeDigits(text) {
@@ -23,12 +23,12 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 
 /** Trimmed text of at most maxLength code points. With requiredMessage, empty text is invalid. */
 export function createTextSchema({ maxLength, requiredMessage }) {
-  const schema = z
+  return z
     .string()
     .trim()
+    .min(requiredMessage ? 1 : 0, requiredMessage)
     .refine(
       (text) => countCodePoints(text) <= maxLength,
       `Keep this to ${formatCount(maxLength, "character")} or fewer.`,
     );
-  return requiredMessage ? schema.min(1, requiredMessage) : schema;
 }

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 
 import { createEventFormSchema } from "../../../lib/domain/eventForm";
@@ -8,5 +8,5 @@ import { useNow } from "../../../lib/hooks/clock";
 export function useEventForm(defaultValues, storedEndsAt) {
   const now = useNow();
   const schema = createEventFormSchema({ now, storedEndsAt });
-  return useForm({ defaultValues, resolver: zodResolver(schema) });
+  return useForm({ defaultValues, resolver: standardSchemaResolver(schema) });
 }

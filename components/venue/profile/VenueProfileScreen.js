@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { Controller, useForm } from "react-hook-form";
 
 import { toVenueFormValues, VENUE_TYPES, venueProfileSchema } from "../../../lib/domain/venues";
@@ -23,7 +23,7 @@ function VenueProfileForm({ venue }) {
   const form = useForm({
     values: toVenueFormValues(venue),
     resetOptions: { keepDirtyValues: true },
-    resolver: zodResolver(venueProfileSchema),
+    resolver: standardSchemaResolver(venueProfileSchema),
   });
   const { control, formState } = form;
   // keepDirtyValues needs a subscription to dirtyFields.
