@@ -34,5 +34,6 @@ module.exports = defineConfig({
   projects: [
     { name: "flows", testMatch: "*.spec.js" },
     { name: "screens", testMatch: "screens/*.screens.js" },
+    { name: "benchmarks", testMatch: "benchmarks/*.benchmark.js", timeout: 600_000 },
   ],
 });
