@@ -6,9 +6,12 @@ import { imagePickerAdapter } from "./preview/imagePicker";
 import { locationAdapter } from "./preview/location";
 import { mapAdapter } from "./preview/map";
 import { notificationsAdapter } from "./preview/notifications";
+import { enableQrCopy } from "./preview/qrCopy";
 import { scannerAdapter } from "./preview/scanner";
 import { secureStoreAdapter } from "./preview/secureStore";
 import { shareAdapter } from "./preview/share";
+
+enableQrCopy();
 
 registerApp({
   brightness: brightnessAdapter,
