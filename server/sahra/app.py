@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 
+import structlog
 from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
@@ -71,6 +72,7 @@ def create_app(
     @asynccontextmanager
     async def run_background_tasks(_app: FastAPI) -> AsyncIterator[None]:
         async with hub.receive_publications(), schedule_jobs(context, jobs):
+            structlog.get_logger().info("server_started")
             yield
         await engine.dispose()
 

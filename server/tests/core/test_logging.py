@@ -32,8 +32,7 @@ async def test_production_sign_in_over_smtp_logs_no_code_token_or_address(
         await connect_socket(process.url, token)
 
     entries = [json.loads(line) for line in process.log_path.read_text().splitlines()]
-    request_entries = [entry for entry in entries if "Uvicorn running" not in entry["event"]]
-    log_text = json.dumps([{**entry, "timestamp": None} for entry in request_entries])
+    log_text = json.dumps([{**entry, "timestamp": None} for entry in entries])
     assert '"route": "/auth/verify"' in log_text
     for value in ("nadia@example.com", code, token, SHARE_TOKEN, "127.0.0.1"):
         assert value not in log_text
