@@ -6,6 +6,7 @@ import logging
 import signal
 import socket
 import sys
+from types import FrameType
 
 import asyncpg
 import uvicorn
@@ -18,6 +19,13 @@ from dev.settings import DevelopmentEnvironment, create_development_settings
 from sahra.core.errors import ServiceUnavailableError
 from sahra.core.logging import configure_logging
 from sahra.core.uvicorn_options import UVICORN_OPTIONS
+
+
+class GracefulServer(uvicorn.Server):
+    """Never force-exits: under `npm run dev`, one Ctrl-C delivers SIGINT twice."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        self.should_exit = True
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -35,11 +43,11 @@ def parse_arguments() -> argparse.Namespace:
 async def serve_app(app: FastAPI, listener: socket.socket, local_url: str) -> None:
     options = {**UVICORN_OPTIONS, "timeout_graceful_shutdown": 2}
     config = uvicorn.Config(wrap_for_preview(app), log_config=None, date_header=False, **options)
-    # uvicorn raises its stop signal again after shutdown, which would skip the clean-up.
+    # uvicorn restores these handlers when it stops; a late signal must not interrupt the clean-up.
     for stop_signal in (signal.SIGINT, signal.SIGTERM):
         signal.signal(stop_signal, signal.SIG_IGN)
     print(f"API listening on {local_url} (emails at {local_url}/dev/emails)", flush=True)
-    await uvicorn.Server(config).serve([listener])
+    await GracefulServer(config).serve([listener])
 
 
 async def run_server(listener: socket.socket, is_e2e: bool) -> None:
