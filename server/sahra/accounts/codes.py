@@ -34,6 +34,7 @@ from sahra.core.rate_limits import (
     reset_rate_limit,
 )
 from sahra.core.settings import Settings
+from sahra.core.typed_codes import format_attempt_count
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
@@ -99,7 +100,7 @@ async def verify_code(
     remaining_count = MAX_ATTEMPT_COUNT - email_code.failure_count
     if remaining_count == 0:
         raise TooManyAttemptsError(f"code reached MAX_ATTEMPT_COUNT={MAX_ATTEMPT_COUNT}")
-    remaining_text = "1 try" if remaining_count == 1 else f"{remaining_count} tries"
+    remaining_text = format_attempt_count(remaining_count)
     raise WrongCodeError(
         f"code does not match for purpose={scope.purpose}",
         user_message=f"That code isn't right. You have {remaining_text} left.",

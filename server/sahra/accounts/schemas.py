@@ -1,5 +1,4 @@
 import re
-import unicodedata
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated, Self
@@ -11,19 +10,14 @@ from pydantic import AfterValidator, ConfigDict, Field
 from sahra.accounts.models import MAX_DISPLAY_NAME_LENGTH, ProfileRole
 from sahra.accounts.sessions import Account
 from sahra.core.schemas import ApiModel, CalendarDate, Text, normalize_digits
+from sahra.core.typed_codes import normalize_typed_code, remove_format_characters
 
 CODE_PATTERN = re.compile(r"[0-9]{6}")
-CODE_SEPARATOR_PATTERN = re.compile(r"[\s-]")
 
 
 class MfaPurpose(StrEnum):
     SIGN_IN = "sign_in"
     PIN_RESET = "pin_reset"
-
-
-def remove_format_characters(value: str) -> str:
-    """Remove the invisible direction and zero-width marks that pasted text carries."""
-    return "".join(character for character in value if unicodedata.category(character) != "Cf")
 
 
 def normalize_email(value: str) -> str:
@@ -36,7 +30,7 @@ def normalize_email(value: str) -> str:
 
 
 def normalize_code(value: str) -> str:
-    code = CODE_SEPARATOR_PATTERN.sub("", normalize_digits(remove_format_characters(value)))
+    code = normalize_typed_code(value)
     if not CODE_PATTERN.fullmatch(code):
         raise ValueError("Enter the 6 digits from the email.")
     return code

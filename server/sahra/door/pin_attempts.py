@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.core.settings import Settings
+from sahra.core.typed_codes import format_attempt_count
 from sahra.door.errors import DeviceNotPairedError, PinLockedError, PinNotSetError, WrongPinError
 from sahra.door.models import DoorDevice, PinChangeCounter
 from sahra.door.pin_hashing import is_pin_correct
@@ -53,5 +54,5 @@ async def verify_pin(
         raise PinLockedError(log_message, retry_after=LOCKOUT_DURATION)
 
     await session.commit()
-    remaining_text = "1 try" if remaining_count == 1 else f"{remaining_count} tries"
+    remaining_text = format_attempt_count(remaining_count)
     raise WrongPinError(log_message, user_message=f"Wrong PIN. {remaining_text} left.")

@@ -5,14 +5,10 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from sahra.bookings.schemas import DoorBooking
-from sahra.core.schemas import ApiModel, Instant, Page, Text, normalize_digits
+from sahra.core.schemas import ApiModel, Instant, Page, Text
+from sahra.core.typed_codes import normalize_typed_code
 
-
-def normalize_pin(typed_pin: str) -> str:
-    return "".join(normalize_digits(typed_pin).split())
-
-
-Pin = Annotated[Text, Field(min_length=1, max_length=32), AfterValidator(normalize_pin)]
+Pin = Annotated[Text, Field(min_length=1, max_length=32), AfterValidator(normalize_typed_code)]
 
 
 class DoorPinUpdate(ApiModel):

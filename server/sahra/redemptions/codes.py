@@ -5,12 +5,11 @@ import hmac
 import re
 from datetime import datetime
 
-from sahra.core.schemas import normalize_digits
+from sahra.core.typed_codes import normalize_typed_code
 
 CODE_LENGTH = 6
 WINDOW_SECONDS = 10
 CODE_PATTERN = re.compile(f"[A-Z2-7]{{{CODE_LENGTH}}}")
-SEPARATOR_PATTERN = re.compile(r"[\s\-\u2010-\u2015]")
 # Base32 has no 0, 1 or 8, so each stands for the letter that it resembles.
 HOMOGLYPHS = str.maketrans("018", "OIB")
 
@@ -29,7 +28,7 @@ def compute_code(secret: bytes, window: int) -> str:
 
 
 def normalize_code(typed_code: str) -> str:
-    return SEPARATOR_PATTERN.sub("", normalize_digits(typed_code)).upper().translate(HOMOGLYPHS)
+    return normalize_typed_code(typed_code).upper().translate(HOMOGLYPHS)
 
 
 def list_digest_prefixes(code: str) -> list[bytes]:

@@ -21,7 +21,9 @@ def is_token_accepted(client):
     return check
 
 
-@pytest.mark.parametrize("pin", ["482917", "٤٨٢٩١٧", "۴۸۲۹۱۷", "482 917"])
+@pytest.mark.parametrize(
+    "pin", ["482917", "٤٨٢٩١٧", "۴۸۲۹۱۷", "482 917", "482-917", "\u200f٤٨٢٩١٧"]
+)
 async def test_pin_opens_door_mode(enter_pin, is_token_accepted, pin):
     assert await is_token_accepted((await enter_pin(pin)).json()["token"])
 

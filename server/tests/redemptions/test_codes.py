@@ -44,7 +44,13 @@ def test_every_digest_prefix_encodes_to_the_code(code):
 
 @pytest.mark.parametrize(
     ("typed_code", "expected_code"),
-    [("k7m-2qx", "K7M2QX"), (" K7M 2QX\n", "K7M2QX"), ("018ABC", "OIBABC"), ("K٧M٢QX", "K7M2QX")],
+    [
+        ("k7m-2qx", "K7M2QX"),
+        (" K7M 2QX\n", "K7M2QX"),
+        ("018ABC", "OIBABC"),
+        ("K٧M٢QX", "K7M2QX"),
+        ("\u200eK7M–2QX", "K7M2QX"),
+    ],
 )
 def test_typed_code_is_normalized(typed_code, expected_code):
     assert normalize_code(typed_code) == expected_code
