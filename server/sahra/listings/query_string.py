@@ -6,10 +6,10 @@ a few distinct query strings, so each is validated once and the result is memoiz
 
 from functools import lru_cache
 from typing import Any
+from urllib.parse import parse_qsl
 
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
-from starlette.datastructures import QueryParams
 
 from sahra.core.errors import InvalidInputError
 from sahra.core.schemas import ApiModel, CalendarDate
@@ -27,8 +27,10 @@ class ListingQuery(ApiModel):
 
 @lru_cache(maxsize=256)
 def parse_listing_filter(query_string: bytes) -> ListingFilter:
+    # parse_qsl drops a parameter without a value, so "kind=" selects every kind.
+    parameters = dict(parse_qsl(query_string.decode("latin-1")))
     try:
-        query = ListingQuery.model_validate(dict(QueryParams(query_string)))
+        query = ListingQuery.model_validate(parameters)
     except ValidationError as error:
         raise RequestValidationError(error.errors()) from error
     if query.slot and query.night:

@@ -127,3 +127,12 @@ async def test_invalid_query_names_the_parameter(client, query, field):
 
     assert response.status_code == 422
     assert list(response.json()["fields"]) == [field]
+
+
+@pytest.mark.parametrize("query", ["slot=tonight&kind=", "slot=&kind="])
+async def test_parameter_without_a_value_is_ignored(client, create_event, query):
+    event = await create_event()
+
+    response = await client.get(f"/events?{query}")
+
+    assert [listing["id"] for listing in response.json()["items"]] == [str(event.id)]
