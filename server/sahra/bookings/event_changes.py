@@ -21,8 +21,8 @@ async def notify_event_guests(
     *,
     event_ids: Collection[UUID],
     change: Literal["cancelled", "moved"],
+    actor_id: UUID,
     now: datetime,
-    actor_id: UUID | None = None,
 ) -> None:
     """Notify the guests with upcoming bookings for event_ids. The bookings keep their status."""
     records = await lock_booking_records(session, Booking.event_id.in_(event_ids), is_upcoming(now))

@@ -70,6 +70,7 @@ class Event(Base):
     ends_at: Mapped[datetime]
     description: Mapped[str] = mapped_column(default="", server_default="")
     status: Mapped[EventStatus] = mapped_column(default=EventStatus.DRAFT, server_default="draft")
+    cancelled_at: Mapped[datetime | None]
     # Events created by "Repeat weekly" share series_id; series_index counts weeks from 0.
     series_id: Mapped[UUID | None]
     series_index: Mapped[int | None]

@@ -73,7 +73,7 @@ def replace_event_offers(
         if offer_input.id is None:
             session.add_all(build_copies(values, events[0].venue_id, offsets))
         elif offer := remaining_offers.pop(offer_input.id, None):
-            update_copies(offer, values, stored_offers, offsets)
+            update_copies(offer, values, stored_offers, offsets, now)
         else:
             raise OfferNotFoundError(
                 f"offer_id={offer_input.id} is not an offer of event_id={events[0].id}",
@@ -107,7 +107,11 @@ def find_copies(offer: Offer, stored_offers: list[Offer]) -> list[Offer]:
 
 
 def update_copies(
-    offer: Offer, values: OfferValues, stored_offers: list[Offer], offsets: dict[UUID, timedelta]
+    offer: Offer,
+    values: OfferValues,
+    stored_offers: list[Offer],
+    offsets: dict[UUID, timedelta],
+    now: datetime,
 ) -> None:
     changed_names = {name for name, value in values.items() if getattr(offer, name) != value}
     # Columns that are validated against each other are copied together.
@@ -119,5 +123,5 @@ def update_copies(
         if event_id in copies:
             shifted_values = shift_validity(values, offset)
             set_offer_values(
-                copies[event_id], {name: shifted_values[name] for name in changed_names}
+                copies[event_id], {name: shifted_values[name] for name in changed_names}, now
             )

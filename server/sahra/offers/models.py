@@ -78,11 +78,18 @@ class Offer(Base):
     valid_to: Mapped[datetime]
     max_per_guest_per_night: Mapped[int] = mapped_column(default=1, server_default="1")
     active: Mapped[bool] = mapped_column(default=True, server_default=true())
+    # When active last became false. An offline scan from before then is still honored.
+    deactivated_at: Mapped[datetime | None]
     # A deleted offer keeps its row and secrets, so the door can still name it in a refusal.
     deleted_at: Mapped[datetime | None]
     # Shared by the copies of one offer across the events of a weekly series.
     series_id: Mapped[UUID | None]
 
+    def set_active(self, active: bool, now: datetime) -> None:
+        if self.active and not active:
+            self.deactivated_at = now
+        self.active = active
+
     def mark_deleted(self, now: datetime) -> None:
-        self.deleted_at = self.deleted_at or now
-        self.active = False
+        self.deleted_at = now
+        self.set_active(False, now)

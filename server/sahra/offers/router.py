@@ -49,12 +49,11 @@ async def get_managed_offer(venue: ManagedVenue, offer_id: UUID, session: Databa
 
 @router.patch("/offers/{offer_id}", response_model=ManagedOfferResponse)
 async def update_offer(
-    offer: ManagedOffer, changes: OfferUpdate, session: DatabaseSession
+    offer: ManagedOffer, changes: OfferUpdate, session: DatabaseSession, now: Now
 ) -> Offer:
-    await service.update_offer(session, offer, changes)
-    return offer
+    return await service.update_offer(session, offer_id=offer.id, changes=changes, now=now)
 
 
 @router.delete("/offers/{offer_id}", status_code=204)
-async def delete_offer(offer: ManagedOffer, now: Now) -> None:
-    offer.mark_deleted(now)
+async def delete_offer(offer: ManagedOffer, session: DatabaseSession, now: Now) -> None:
+    await service.delete_offer(session, offer_id=offer.id, now=now)

@@ -11,6 +11,8 @@ MAX_OFFERS_PER_EVENT = 10
 
 OfferTitle = Annotated[Text, Field(min_length=1, max_length=60)]
 Terms = Annotated[Text, Field(max_length=500)]
+# The bound of the numeric(10, 2) columns.
+Price = Annotated[Money, Field(lt=10**8)]
 Percent = Annotated[int, Field(ge=1, le=90)]
 NightlyLimit = Annotated[int, Field(ge=1, le=20)]
 
@@ -19,8 +21,8 @@ class OfferFields(ApiModel):
     kind: OfferKind
     title: OfferTitle
     terms: Terms = ""
-    reference_price: Money
-    set_price: Money | None = None
+    reference_price: Price
+    set_price: Price | None = None
     percent: Percent | None = None
     valid_from: Instant
     valid_to: Instant
@@ -45,8 +47,8 @@ class OfferUpdate(ApiModel):
     kind: OfferKind | None = None
     title: OfferTitle | None = None
     terms: Terms | None = None
-    reference_price: Money | None = None
-    set_price: Money | None = None
+    reference_price: Price | None = None
+    set_price: Price | None = None
     percent: Percent | None = None
     valid_from: Instant | None = None
     valid_to: Instant | None = None

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -69,16 +70,30 @@ async def check_event_capacity(
         raise InvalidInputError(fields={"eventId": message})
 
 
-async def update_offer(session: AsyncSession, offer: Offer, changes: OfferUpdate) -> None:
-    # The lock keeps the merged values valid against a concurrent edit.
-    statement = (
+async def lock_offer(session: AsyncSession, offer_id: UUID) -> Offer | None:
+    """Lock and reload the offer. Return None if it is deleted."""
+    offer: Offer | None = await session.scalar(
         select(Offer)
-        .where(Offer.id == offer.id, Offer.deleted_at.is_(None))
+        .where(Offer.id == offer_id, Offer.deleted_at.is_(None))
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    if await session.scalar(statement) is None:
-        raise OfferNotFoundError(f"offer_id={offer.id} is deleted")
+    return offer
+
+
+async def update_offer(
+    session: AsyncSession, *, offer_id: UUID, changes: OfferUpdate, now: datetime
+) -> Offer:
+    # The lock keeps the merged values valid against a concurrent edit.
+    offer = await lock_offer(session, offer_id)
+    if offer is None:
+        raise OfferNotFoundError(f"offer_id={offer_id} is deleted")
     values = get_offer_values(offer) | changes.model_dump(exclude_none=True, by_alias=False)
-    set_offer_values(offer, validate_offer_values(values))
+    set_offer_values(offer, validate_offer_values(values), now)
     await session.flush()
+    return offer
+
+
+async def delete_offer(session: AsyncSession, *, offer_id: UUID, now: datetime) -> None:
+    if offer := await lock_offer(session, offer_id):
+        offer.mark_deleted(now)

@@ -1,5 +1,6 @@
 """The editable columns of an offer, as a dict keyed by column name."""
 
+from datetime import datetime
 from typing import Any
 
 from sahra.core.errors import InvalidInputError
@@ -13,7 +14,8 @@ def get_offer_values(source: Offer | OfferFields) -> OfferValues:
     return {name: getattr(source, name) for name in OfferFields.model_fields}
 
 
-def set_offer_values(offer: Offer, values: OfferValues) -> None:
+def set_offer_values(offer: Offer, values: OfferValues, now: datetime) -> None:
+    offer.set_active(values.get("active", offer.active), now)
     for name, value in values.items():
         setattr(offer, name, value)
 

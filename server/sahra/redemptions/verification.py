@@ -73,7 +73,7 @@ async def check_stored_codes(session: AsyncSession, redemption: Redemption) -> V
 async def verify_match(session: AsyncSession, redemption: Redemption, match: CodeMatch) -> Verdict:
     # The secret's row lock serializes a guest's redemptions of one offer across all doors.
     result = await session.execute(
-        select(Offer, OfferSecret.profile_id, is_offer_available())
+        select(Offer, OfferSecret.profile_id, is_offer_available(redemption.redeemed_at))
         .select_from(OfferSecret)
         .join(Offer)
         .join(Profile, Profile.id == OfferSecret.profile_id)

@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,7 +14,7 @@ from sahra.workflows.event_schemas import EventDeletionResponse
 
 
 async def delete_event(
-    session: AsyncSession, event: Event, *, scope: SeriesScope, now: datetime
+    session: AsyncSession, event: Event, *, scope: SeriesScope, actor_id: UUID, now: datetime
 ) -> EventDeletionResponse:
     """Delete the events in scope. One that a booking or a plan refers to is cancelled instead."""
     events = await lock_events(session, event, scope)
@@ -28,5 +29,7 @@ async def delete_event(
         raise EventEndedError(f"event_id={event.id} has ended and has bookings or plans")
 
     retained_events = [locked for locked in events if locked.id not in deleted_ids]
-    cancelled_count = await cancel_locked_events(session, retained_events, now)
+    cancelled_count = await cancel_locked_events(
+        session, retained_events, actor_id=actor_id, now=now
+    )
     return EventDeletionResponse(deleted_count=len(deleted_ids), cancelled_count=cancelled_count)

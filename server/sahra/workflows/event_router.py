@@ -81,6 +81,7 @@ async def create_managed_event(
 @router.patch("/events/{event_id}")
 async def update_managed_event(
     event: ManagedEvent,
+    profile: CurrentProfile,
     changes: EventUpdate,
     session: DatabaseSession,
     now: Now,
@@ -88,17 +89,20 @@ async def update_managed_event(
 ) -> ManagedEventResponse:
     """Edit or publish the event. status=cancelled cancels it and ignores the other fields."""
     if changes.status == EventStatus.CANCELLED:
-        await cancel_event(session, event, scope=scope, now=now)
+        await cancel_event(session, event, scope=scope, actor_id=profile.id, now=now)
     else:
-        await update_event(session, event, changes=changes, scope=scope, now=now)
+        await update_event(
+            session, event, changes=changes, scope=scope, actor_id=profile.id, now=now
+        )
     return await build_event_response(session, event)
 
 
 @router.delete("/events/{event_id}")
 async def delete_managed_event(
     event: ManagedEvent,
+    profile: CurrentProfile,
     session: DatabaseSession,
     now: Now,
     scope: SeriesScope = SeriesScope.SINGLE,
 ) -> EventDeletionResponse:
-    return await delete_event(session, event, scope=scope, now=now)
+    return await delete_event(session, event, scope=scope, actor_id=profile.id, now=now)

@@ -63,12 +63,18 @@ async def test_guest_cancels_at_a_suspended_venue(client, guest_headers, booking
 
 @pytest.mark.parametrize("change", ["cancelled", "moved"])
 async def test_notifies_only_guests_with_an_upcoming_booking(
-    session, event, booking, create_booking, clock, push_sender, change
+    session, manager, event, booking, create_booking, clock, push_sender, change
 ):
     await create_booking(event=event, status="cancelled")
     await create_booking(event=event, starts_at=clock.get_now())
 
-    await notify_event_guests(session, event_ids=[event.id], change=change, now=clock.get_now())
+    await notify_event_guests(
+        session,
+        event_ids=[event.id],
+        change=change,
+        actor_id=manager.profile.id,
+        now=clock.get_now(),
+    )
     await session.commit()
 
     assert [(profile_id, payload.title) for profile_id, payload, _ in push_sender.pushes] == [

@@ -174,3 +174,44 @@ async def test_booking_that_races_a_deletion_is_kept_or_refused(
 
     outcome = (booking_response.status_code, deletion_response.json()["deletedCount"])
     assert outcome in {(201, 0), (404, 1)}
+
+
+@pytest.mark.parametrize(
+    "changes", [{"status": "cancelled"}, {"startsAt": "2027-01-15T23:00:00+04:00"}]
+)
+async def test_manager_with_a_booking_is_not_notified_of_their_own_change(
+    manager, event, create_booking, patch_event, push_sender, changes
+):
+    await create_booking(profile=manager.profile, event=event)
+
+    response = await patch_event(event.id, **changes)
+
+    assert (response.status_code, push_sender.pushes) == (200, [])
+
+
+NEXT_WEEK_TIMES = {"startsAt": "2027-01-22T22:00:00+04:00", "endsAt": "2027-01-23T02:00:00+04:00"}
+
+
+@pytest.mark.parametrize("changes", [NEXT_WEEK_TIMES, {"title": "Late Keys"}, {"kind": "dj"}])
+async def test_edit_cannot_rewrite_the_history_of_a_booking(
+    event, create_booking, patch_event, clock, changes
+):
+    await create_booking(event=event, status="arrived")
+    clock.advance(timedelta(days=1))
+
+    assert (await patch_event(event.id, **changes)).json()["code"] == "event_ended"
+
+
+async def test_ended_event_with_bookings_can_be_extended(event, create_booking, patch_event, clock):
+    await create_booking(event=event, status="arrived")
+    clock.set_now(event.ends_at)
+
+    response = await patch_event(event.id, title=event.title, endsAt="2027-01-16T04:00:00+04:00")
+
+    assert response.json()["endsAt"] == "2027-01-16T00:00:00Z"
+
+
+async def test_ended_event_without_bookings_can_be_moved(event, patch_event, clock):
+    clock.advance(timedelta(days=1))
+
+    assert (await patch_event(event.id, **NEXT_WEEK_TIMES)).status_code == 200

@@ -140,3 +140,14 @@ async def test_deleting_following_nights_cancels_only_the_booked_one(
 
     assert response.json() == {"deletedCount": 2, "cancelledCount": 1}
     assert get_values(await list_managed_events(), "id") == [series[0]["id"], series[2]["id"]]
+
+
+async def test_series_edit_skips_following_nights_that_have_ended(
+    series, patch_event, list_managed_events, clock
+):
+    clock.set_now(datetime.fromisoformat(series[1]["endsAt"]))
+
+    await patch_event(series[0]["id"], "following", title="Petal")
+
+    assert get_values(await list_managed_events("past"), "title") == ["Rosé Hour", "Petal"]
+    assert get_values(await list_managed_events(), "title") == ["Petal", "Petal"]

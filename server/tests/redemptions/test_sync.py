@@ -119,3 +119,51 @@ async def test_more_than_20_items_are_refused(client, door, build_scan):
 
     assert response.status_code == 422
     assert "items" in response.json()["fields"]
+
+
+@pytest.fixture(params=["pause", "delete", "cancel_event"])
+async def withdraw_offer(request, session, client, door, door_offer, create_event):
+    """Make door_offer unavailable in one of the three ways that a manager can."""
+    event = await create_event(door.venue)
+    door_offer.event_id = event.id
+    await session.commit()
+    method, path, body = {
+        "pause": ("PATCH", f"/offers/{door_offer.id}", {"active": False}),
+        "delete": ("DELETE", f"/offers/{door_offer.id}", None),
+        "cancel_event": ("PATCH", f"/events/{event.id}", {"status": "cancelled"}),
+    }[request.param]
+    return lambda: client.request(method, path, json=body, headers=door.manager.headers)
+
+
+async def test_scan_before_the_offer_was_withdrawn_is_confirmed(
+    sync, build_scan, withdraw_offer, clock
+):
+    scan = build_scan()
+    clock.advance(timedelta(minutes=10))
+    (await withdraw_offer()).raise_for_status()
+
+    [result] = await sync(scan)
+
+    assert result["status"] == "confirmed"
+
+
+async def test_scan_after_the_offer_was_withdrawn_is_rejected(sync, build_scan, withdraw_offer):
+    await withdraw_offer()
+
+    [result] = await sync(build_scan())
+
+    assert result["reason"] == "offer_not_valid"
+
+
+async def test_deleting_a_paused_offer_does_not_validate_a_scan_during_the_pause(
+    sync, build_scan, client, door, door_offer, clock
+):
+    path = f"/offers/{door_offer.id}"
+    await client.patch(path, json={"active": False}, headers=door.manager.headers)
+    scan = build_scan()
+    clock.advance(timedelta(minutes=10))
+    await client.delete(path, headers=door.manager.headers)
+
+    [result] = await sync(scan)
+
+    assert result["reason"] == "offer_not_valid"
