@@ -5,15 +5,22 @@ from datetime import date, datetime, time, timedelta
 from random import Random
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import GUEST_IDS, MANAGER_ID, NADIA_ID
-from dev.seed.listings import NIGHT_ROWS, Row, build_event, derive_id, insert_missing
+from dev.seed.listings import (
+    COPPER_HERON_EVENT_TITLE,
+    NIGHT_ROWS,
+    Row,
+    build_event,
+    derive_id,
+    insert_missing,
+)
 from sahra.bookings.models import Booking, BookingSide, BookingStatus, Message
 from sahra.bookings.transitions import NO_SHOW_DELAY
 from sahra.core.dubai_time import combine_dubai, get_night, get_night_start, to_dubai
 
-EVENT_TITLE = "Oud After Dark"
 MINUTE = timedelta(minutes=1)
 DAY = timedelta(days=1)
 TABLE_TIMES = ("21:00", "21:00", "21:30", "22:00", "22:00", "22:30", "23:00", "23:30", "00:00")
@@ -72,7 +79,7 @@ def get_starts_at(booking: Row) -> datetime:
     return combine_dubai(booking["date"], booking["time"])
 
 
-def with_status(booking: Row, status: BookingStatus, arrival_delay: timedelta = 5 * MINUTE) -> Row:
+def apply_status(booking: Row, status: BookingStatus, arrival_delay: timedelta = 5 * MINUTE) -> Row:
     answered_at = booking["created_at"] + 3 * MINUTE
     updated_at = {
         BookingStatus.CANCELLED: answered_at + 90 * MINUTE,
@@ -99,29 +106,37 @@ def build_other_night(night: date, now: datetime) -> Iterator[Row]:
     for profile_id in random.sample(guest_ids, booking_count):
         party_size = random.choice((2, 2, 2, 3, 4, 4, 5, 6, 8))
         booking = build_booking(
-            EVENT_TITLE, night, random.choice(TABLE_TIMES), profile_id, party_size, now
+            COPPER_HERON_EVENT_TITLE, night, random.choice(TABLE_TIMES), profile_id, party_size, now
         )
         [status] = random.choices(list(PAST_STATUS_WEIGHTS), list(PAST_STATUS_WEIGHTS.values()))
-        yield with_status(booking, status if is_past else BookingStatus.CONFIRMED)
+        yield apply_status(booking, status if is_past else BookingStatus.CONFIRMED)
 
 
 def build_current_night(now: datetime) -> Iterator[Row]:
     night = get_night(now)
     for profile_id, table in zip(GUEST_IDS, CURRENT_NIGHT_TABLES, strict=False):
         table_time, party_size, delay_minutes = table
-        booking = build_booking(EVENT_TITLE, night, table_time, profile_id, party_size, now)
-        arrived = with_status(booking, BookingStatus.ARRIVED, delay_minutes * MINUTE)
+        booking = build_booking(
+            COPPER_HERON_EVENT_TITLE, night, table_time, profile_id, party_size, now
+        )
+        arrived = apply_status(booking, BookingStatus.ARRIVED, delay_minutes * MINUTE)
         has_arrived = arrived["arrived_at"] <= now
-        yield arrived if has_arrived else with_status(booking, BookingStatus.CONFIRMED)
-    booking = build_booking(EVENT_TITLE, night, "22:00", GUEST_IDS[19], 2, now)
-    yield with_status(booking, BookingStatus.CANCELLED)
+        yield arrived if has_arrived else apply_status(booking, BookingStatus.CONFIRMED)
+    booking = build_booking(COPPER_HERON_EVENT_TITLE, night, "22:00", GUEST_IDS[19], 2, now)
+    yield apply_status(booking, BookingStatus.CANCELLED)
+    # Every other table has arrived by then, and the door needs one to mark.
+    if now >= combine_dubai(night + DAY, time(0, 30)):
+        booking = build_booking(COPPER_HERON_EVENT_TITLE, night, "05:30", GUEST_IDS[23], 2, now)
+        yield apply_status(booking, BookingStatus.CONFIRMED)
 
 
 def build_waiting_requests(night: date, now: datetime) -> Iterator[Row]:
     for profile_id, request in zip(GUEST_IDS[20:], WAITING_REQUESTS, strict=False):
         table_time, party_size, age_minutes, note = request
         created_at = now - age_minutes * MINUTE
-        booking = build_booking(EVENT_TITLE, night, table_time, profile_id, party_size, now)
+        booking = build_booking(
+            COPPER_HERON_EVENT_TITLE, night, table_time, profile_id, party_size, now
+        )
         yield booking | {"note": note, "created_at": created_at, "updated_at": created_at}
 
 
@@ -137,15 +152,31 @@ def build_message(booking: Row, side: BookingSide, body: str, sent_at: datetime)
     }
 
 
+async def mark_overdue_tables_arrived(session: AsyncSession, now: datetime) -> None:
+    """Keep an earlier run's invented guests from becoming no-shows, each with an email."""
+    await session.execute(
+        update(Booking)
+        .where(
+            Booking.profile_id.in_(GUEST_IDS),
+            Booking.status == BookingStatus.CONFIRMED,
+            Booking.starts_at <= now - NO_SHOW_DELAY,
+        )
+        .values(
+            status=BookingStatus.ARRIVED, arrived_at=Booking.starts_at, updated_at=Booking.starts_at
+        )
+    )
+
+
 async def seed_bookings(session: AsyncSession, now: datetime) -> None:
+    await mark_overdue_tables_arrived(session, now)
     current_night = get_night(now)
     # Requests wait only while their time is ahead, so late in the night they are for the next.
     is_late = now >= combine_dubai(current_night, time(22, 30))
     open_night = current_night + DAY if is_late else current_night
 
     requests = list(build_waiting_requests(open_night, now))
-    nadia_table = with_status(
-        build_booking(EVENT_TITLE, open_night, "22:30", NADIA_ID, 4, now)
+    nadia_table = apply_status(
+        build_booking(COPPER_HERON_EVENT_TITLE, open_night, "22:30", NADIA_ID, 4, now)
         | {
             "created_at": now - 9 * MINUTE,
             "note": "It’s Maya’s birthday. Near the band if you can.",
@@ -161,7 +192,7 @@ async def seed_bookings(session: AsyncSession, now: datetime) -> None:
     for event_title, day_count in (("Rosé Hour", 3), ("Side B Sessions", 7)):
         night = current_night - day_count * DAY
         booking = build_booking(event_title, night, "21:30", NADIA_ID, 3, now)
-        bookings.append(with_status(booking, BookingStatus.ARRIVED))
+        bookings.append(apply_status(booking, BookingStatus.ARRIVED))
     for offset in (*range(-30, 0), *range(1, 7)):
         bookings += build_other_night(current_night + offset * DAY, now)
 

@@ -3,6 +3,7 @@
 import csv
 from collections.abc import Iterator
 from datetime import date, datetime, time, timedelta
+from itertools import pairwise
 from pathlib import Path
 from typing import Any
 from uuid import NAMESPACE_URL, UUID, uuid5
@@ -34,6 +35,7 @@ FEATURED_VENUE_NAMES = {
 }
 VENUE_WIDE_OFFER_VENUE_NAMES = ("Tamr & Tonic", "Lantern Room", "Sable Oryx", "Paper Dhow")
 PENDING_VENUE_NAME = "Ivory Compass"
+COPPER_HERON_EVENT_TITLE = "Oud After Dark"
 
 
 def read_csv(file_name: str) -> list[Row]:
@@ -126,6 +128,24 @@ def build_venue_wide_offer(venue_name: str, current_night: date) -> Row:
     }
 
 
+def build_off_hours_offers(now: datetime) -> Iterator[Row]:
+    """Give Copper Heron, whose door has a login, a valid offer while its night is not running."""
+    night = get_night(now)
+    events = [
+        build_event(NIGHT_ROWS[COPPER_HERON_EVENT_TITLE], night + timedelta(days=offset))
+        for offset in (-1, 0, 1)
+    ]
+    for previous_event, next_event in pairwise(events):
+        if previous_event["ends_at"] <= now < next_event["starts_at"]:
+            yield VENUE_WIDE_OFFER.build_columns() | {
+                "id": derive_id("offer", "off-hours", next_event["id"]),
+                "venue_id": COPPER_HERON_ID,
+                "event_id": None,
+                "valid_from": previous_event["ends_at"],
+                "valid_to": next_event["starts_at"],
+            }
+
+
 async def insert_missing(session: AsyncSession, model: type[Base], rows: list[Row]) -> None:
     # render_nulls keeps rows with different NULL columns in one batch.
     statement = insert(model).on_conflict_do_nothing().execution_options(render_nulls=True)
@@ -136,6 +156,7 @@ async def seed_listings(session: AsyncSession, now: datetime) -> None:
     current_night = get_night(now)
     events = []
     offers = [build_venue_wide_offer(name, current_night) for name in VENUE_WIDE_OFFER_VENUE_NAMES]
+    offers += build_off_hours_offers(now)
     for row in NIGHT_ROWS.values():
         for night in list_nights(row, current_night):
             event = build_event(row, night)

@@ -8,7 +8,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import GUEST_IDS, NADIA_ID, OMAR_ID
-from dev.seed.listings import derive_id, get_event_id, insert_missing
+from dev.seed.listings import NIGHT_ROWS, build_event, derive_id, get_event_id, insert_missing
 from sahra.core.dubai_time import get_night, get_night_start
 from sahra.plans.models import (
     SHARE_TOKEN_LENGTH,
@@ -51,11 +51,13 @@ def get_plan_id(sample: SamplePlan, night: date) -> UUID:
     return derive_id("plan", sample.title, night)
 
 
-async def insert_sample(session: AsyncSession, sample: SamplePlan, night: date) -> None:
+async def insert_sample(
+    session: AsyncSession, sample: SamplePlan, night: date, now: datetime
+) -> None:
     plan_id = get_plan_id(sample, night)
     if await session.get(Plan, plan_id):
         return
-    created_at = get_night_start(night)
+    created_at = min(get_night_start(night), now)
     session.add(
         Plan(
             id=plan_id,
@@ -102,6 +104,12 @@ async def close_earlier_samples(session: AsyncSession, night: date, now: datetim
 async def seed_plans(session: AsyncSession, now: datetime) -> None:
     night = get_night(now)
     last_friday = night - timedelta(days=night.weekday() + 3)
+    # An option that has ended takes no votes, so late in the night the plan is for the next.
+    if any(
+        build_event(NIGHT_ROWS[title], night)["ends_at"] <= now
+        for title in OPEN_PLAN.voter_ids_by_event_title
+    ):
+        night += timedelta(days=1)
     await close_earlier_samples(session, night, now)
-    await insert_sample(session, OPEN_PLAN, night)
-    await insert_sample(session, CLOSED_PLAN, last_friday)
+    await insert_sample(session, OPEN_PLAN, night, now)
+    await insert_sample(session, CLOSED_PLAN, last_friday, now)
