@@ -110,16 +110,10 @@ def check_second_factor(account: Account) -> None:
         raise MfaRequiredError(f"manager session_id={account.session_id} has no second factor")
 
 
-async def authenticate_session(
-    session: AsyncSession, *, session_id: UUID, now: datetime
-) -> Account:
-    account = await load_account(session, session_id=session_id, now=now)
-    check_second_factor(account)
-    return account
-
-
 async def authenticate_token(
     session: AsyncSession, *, token: str, secret_key: SecretStr, now: datetime
 ) -> Account:
     session_id = decode_session_id(token, secret_key)
-    return await authenticate_session(session, session_id=session_id, now=now)
+    account = await load_account(session, session_id=session_id, now=now)
+    check_second_factor(account)
+    return account

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, literal, or_, select, true
@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sahra.bookings.access import ACTIVE_MANAGER_IDS, BookingRecord
 from sahra.bookings.errors import (
     EventCancelledError,
-    EventNotBookableError,
     IdConflictError,
     VenueNotBookableError,
 )
@@ -21,11 +20,11 @@ from sahra.bookings.schemas import BookingCreate, BookingResponse
 from sahra.core.dubai_time import combine_dubai, get_dubai_date
 from sahra.core.errors import DomainError, InvalidInputError
 from sahra.core.pubsub import publish
-from sahra.events.models import Event, EventStatus
+from sahra.events.errors import EventNotListedError
+from sahra.events.models import MAX_ADVANCE, Event, EventStatus
 from sahra.notifications.service import send_notifications
 from sahra.venues.models import Venue, VenueStatus
 
-MAX_DAYS_AHEAD = 30
 INPUT_COLUMNS = ("id", "venue_id", "event_id", "profile_id", "date", "time", "party_size", "note")
 
 
@@ -82,8 +81,9 @@ def check_booking_time(request: BookingCreate, now: datetime) -> None:
     if combine_dubai(request.date, request.time) <= now:
         field = "date" if request.date < get_dubai_date(now) else "time"
         raise InvalidInputError(fields={field: "That time has passed. Pick a later one."})
-    if request.date > get_dubai_date(now) + timedelta(days=MAX_DAYS_AHEAD):
-        raise InvalidInputError(fields={"date": f"You can book up to {MAX_DAYS_AHEAD} days ahead."})
+    if request.date > get_dubai_date(now) + MAX_ADVANCE:
+        message = f"You can book up to {MAX_ADVANCE.days} days ahead."
+        raise InvalidInputError(fields={"date": message})
 
 
 async def diagnose_refusal(session: AsyncSession, request: BookingCreate) -> DomainError:
@@ -95,7 +95,7 @@ async def diagnose_refusal(session: AsyncSession, request: BookingCreate) -> Dom
         select(Event.status).where(Event.id == request.event_id, Event.venue_id == request.venue_id)
     )
     is_cancelled = event_status == EventStatus.CANCELLED
-    error_class = EventCancelledError if is_cancelled else EventNotBookableError
+    error_class = EventCancelledError if is_cancelled else EventNotListedError
     return error_class(f"event_id={request.event_id} has status={event_status}")
 
 

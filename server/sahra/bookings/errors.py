@@ -21,12 +21,6 @@ class VenueNotBookableError(DomainError):
     user_message = "This venue isn’t taking bookings right now."
 
 
-class EventNotBookableError(DomainError):
-    status_code = 404
-    code = "event_not_found"
-    user_message = "This night is no longer listed."
-
-
 class EventCancelledError(DomainError):
     status_code = 409
     code = "event_cancelled"

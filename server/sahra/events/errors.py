@@ -7,6 +7,10 @@ class EventNotFoundError(DomainError):
     user_message = "This event has been deleted."
 
 
+class EventNotListedError(EventNotFoundError):
+    user_message = "This night is no longer listed."
+
+
 class EventCancelledError(DomainError):
     status_code = 409
     code = "event_cancelled"

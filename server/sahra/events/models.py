@@ -15,6 +15,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from sahra.core.database import Base
 
 MAX_EVENT_DURATION = timedelta(hours=24)
+# How far ahead guests can browse, plan and book.
+MAX_ADVANCE = timedelta(days=30)
 
 
 class EventKind(StrEnum):

@@ -1,13 +1,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.core.pagination import PageRequest, fetch_page
 from sahra.events.errors import EventNotFoundError
 from sahra.events.models import MAX_EVENT_DURATION, Event, EventStatus
 from sahra.events.schemas import EventView, SeriesScope
+from sahra.venues.models import Venue, VenueStatus
+
+# For a statement that joins an event to its venue.
+IS_EVENT_LISTED = and_(Event.status == EventStatus.PUBLISHED, Venue.status == VenueStatus.ACTIVE)
 
 
 async def get_event(session: AsyncSession, event_id: UUID) -> Event:

@@ -1,5 +1,7 @@
+from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field
 
@@ -42,3 +44,15 @@ class EventChanges(ApiModel):
     ends_at: Instant | None = None
     description: Description | None = None
     status: EventStatus | None = None
+
+
+class EventResponse(ApiModel):
+    id: UUID
+    venue_id: UUID
+    title: str
+    kind: EventKind
+    performer: str | None
+    starts_at: datetime
+    ends_at: datetime
+    description: str
+    status: EventStatus

@@ -3,9 +3,10 @@ from typing import Any
 from sqlalchemy import ColumnElement, and_, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sahra.events.models import Event, EventStatus
+from sahra.events.models import Event
+from sahra.events.queries import IS_EVENT_LISTED
 from sahra.offers.models import Offer
-from sahra.venues.models import Venue, VenueStatus
+from sahra.venues.models import Venue
 
 IS_OFFER_OF_EVENT = and_(
     Offer.active,
@@ -58,7 +59,7 @@ SELECT_LISTINGS = (
     .select_from(Event)
     .join(Venue)
     .outerjoin(FIRST_OFFER, true())
-    .where(Event.status == EventStatus.PUBLISHED, Venue.status == VenueStatus.ACTIVE)
+    .where(IS_EVENT_LISTED)
     # Adjacent rows share their venue's fields, which gzip then stores once. The app sorts by time.
     .order_by(Venue.name, Venue.id, Event.starts_at, Event.id)
 )

@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sahra.core.schemas import ApiModel, Money
-from sahra.events.models import EventKind, EventStatus
-from sahra.offers.models import OfferKind
-from sahra.venues.models import VenueType
+from sahra.core.schemas import ApiModel
+from sahra.events.models import EventKind
+from sahra.events.schemas import EventResponse
+from sahra.offers.schemas import PublicOffer
+from sahra.venues.schemas import PublicVenue
 
 
 class EventSlot(StrEnum):
@@ -33,43 +34,7 @@ class Listing(ApiModel):
     offer_valid_to: datetime | None
 
 
-class PublicVenue(ApiModel):
-    id: UUID
-    name: str
-    type: VenueType
-    address: str
-    district: str
-    lat: float
-    lng: float
-    photos: list[str]
-
-
-class PublicOffer(ApiModel):
-    id: UUID
-    venue_id: UUID
-    event_id: UUID | None
-    kind: OfferKind
-    title: str
-    terms: str
-    reference_price: Money
-    set_price: Money | None
-    percent: int | None
-    saving_amount: Money
-    valid_from: datetime
-    valid_to: datetime
-    max_per_guest_per_night: int
-
-
-class EventDetail(ApiModel):
-    id: UUID
-    venue_id: UUID
-    title: str
-    kind: EventKind
-    performer: str | None
-    starts_at: datetime
-    ends_at: datetime
-    description: str
-    status: EventStatus
+class EventDetail(EventResponse):
     venue: PublicVenue
     offers: list[PublicOffer]
 

@@ -1,4 +1,4 @@
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -6,21 +6,19 @@ from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.core.dubai_time import get_night, get_night_end
-from sahra.events.models import Event, EventKind, EventStatus
+from sahra.events.errors import EventNotListedError
+from sahra.events.models import MAX_ADVANCE, Event, EventKind, EventStatus
 from sahra.listings.errors import (
     EventCancelledError,
-    EventNotListedError,
-    OfferNotListedError,
     VenueNotListedError,
 )
 from sahra.listings.queries import IS_OFFER_OF_EVENT, OFFER_ORDER, list_listings
 from sahra.listings.schemas import EventDetail, EventSlot, OfferDetail, VenueDetail
 from sahra.listings.slots import has_not_ended, is_in_night, is_in_slot
+from sahra.offers.errors import OfferNotListedError
 from sahra.offers.models import Offer
 from sahra.offers.queries import is_offer_available
 from sahra.venues.models import Venue, VenueStatus
-
-VENUE_PAGE_PERIOD = timedelta(days=30)
 
 
 class ListingFilter(NamedTuple):
@@ -69,12 +67,12 @@ async def get_event_detail(session: AsyncSession, *, event_id: UUID, now: dateti
 
 
 async def get_venue_detail(session: AsyncSession, *, venue_id: UUID, now: datetime) -> VenueDetail:
-    """Return the venue with its events and venue-wide offers of the next VENUE_PAGE_PERIOD."""
+    """Return the venue with its events and venue-wide offers of the next MAX_ADVANCE."""
     venue = await session.get(Venue, venue_id)
     if venue is None or venue.status != VenueStatus.ACTIVE:
         raise VenueNotListedError(f"venue_id={venue_id} is unknown or not active")
 
-    period_end = get_night_end(get_night(now) + VENUE_PAGE_PERIOD)
+    period_end = get_night_end(get_night(now) + MAX_ADVANCE)
     events = await list_listings(
         session, Event.venue_id == venue_id, has_not_ended(now), Event.starts_at < period_end
     )

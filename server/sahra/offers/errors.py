@@ -7,6 +7,10 @@ class OfferNotFoundError(DomainError):
     user_message = "This offer has been deleted."
 
 
+class OfferNotListedError(OfferNotFoundError):
+    user_message = "This offer is no longer available."
+
+
 class OfferIdConflictError(DomainError):
     status_code = 409
     code = "offer_id_conflict"

@@ -56,7 +56,7 @@ class OfferUpdate(ApiModel):
     active: bool | None = None
 
 
-class ManagedOfferResponse(ApiModel):
+class PublicOffer(ApiModel):
     id: UUID
     venue_id: UUID
     event_id: UUID | None
@@ -70,4 +70,7 @@ class ManagedOfferResponse(ApiModel):
     valid_from: datetime
     valid_to: datetime
     max_per_guest_per_night: int
+
+
+class ManagedOfferResponse(PublicOffer):
     active: bool

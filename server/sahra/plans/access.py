@@ -17,10 +17,6 @@ def build_token_condition(token: str) -> ColumnElement[bool]:
     return Plan.share_token == token if SHARE_TOKEN_PATTERN.fullmatch(token) else false()
 
 
-async def find_plan_id(session: AsyncSession, *, token: str) -> UUID | None:
-    return await session.scalar(select(Plan.id).where(build_token_condition(token)))
-
-
 async def is_plan_member(session: AsyncSession, *, plan_id: UUID, profile_id: UUID) -> bool:
     condition = exists().where(PlanMember.plan_id == plan_id, PlanMember.profile_id == profile_id)
     return bool(await session.scalar(select(condition)))

@@ -1,21 +1,19 @@
 """Where plans meet events: which events can be added or voted for, and changes to them."""
 
 from collections.abc import Collection
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.core.dubai_time import get_night
-from sahra.events.models import Event, EventStatus
+from sahra.events.models import MAX_ADVANCE, Event
+from sahra.events.queries import IS_EVENT_LISTED
 from sahra.plans.errors import EventTooFarAheadError, EventUnavailableError
 from sahra.plans.models import PlanOption
 from sahra.plans.publications import publish_plan_changes
-from sahra.venues.models import Venue, VenueStatus
-
-MAX_ADVANCE = timedelta(days=30)
-IS_EVENT_LISTED = and_(Event.status == EventStatus.PUBLISHED, Venue.status == VenueStatus.ACTIVE)
+from sahra.venues.models import Venue
 
 
 async def require_addable_events(

@@ -14,9 +14,9 @@ from sahra.bookings.models import Booking
 from sahra.core.pagination import PageRequest, fetch_page
 from sahra.core.schemas import Page
 from sahra.events.models import Event
+from sahra.events.queries import IS_EVENT_LISTED
 from sahra.plans.access import build_token_condition
 from sahra.plans.errors import PlanEndedError
-from sahra.plans.events import IS_EVENT_LISTED
 from sahra.plans.models import Plan, PlanMember, PlanOption, PlanStatus, PlanVote
 from sahra.plans.schemas import (
     OptionCount,

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.events.models import Event
+from sahra.events.queries import IS_EVENT_LISTED
 from sahra.plans.access import lock_plan, require_open
 from sahra.plans.errors import (
     CreatorCannotLeaveError,
@@ -15,7 +16,6 @@ from sahra.plans.errors import (
     MemberLimitError,
     OptionNotFoundError,
 )
-from sahra.plans.events import IS_EVENT_LISTED
 from sahra.plans.models import MAX_MEMBER_COUNT, Plan, PlanMember, PlanOption, PlanVote
 from sahra.plans.publications import publish_counts
 from sahra.venues.models import Venue

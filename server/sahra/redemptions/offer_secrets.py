@@ -5,9 +5,9 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sahra.offers.errors import OfferNotListedError
 from sahra.offers.models import Offer
 from sahra.offers.queries import is_offer_available
-from sahra.redemptions.errors import OfferUnavailableError
 from sahra.redemptions.models import OfferSecret
 from sahra.venues.models import Venue, VenueStatus
 
@@ -25,7 +25,7 @@ async def issue_offer_secret(
         Venue.status == VenueStatus.ACTIVE,
     )
     if not await session.scalar(select(is_listed)):
-        raise OfferUnavailableError(f"offer_id={offer_id} is unknown or not listed")
+        raise OfferNotListedError(f"offer_id={offer_id} is unknown or not listed")
 
     await session.execute(
         insert(OfferSecret)

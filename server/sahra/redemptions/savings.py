@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.core.dubai_time import get_month_start
-from sahra.core.pagination import PageQuery, fetch_page
+from sahra.core.pagination import PageRequest, fetch_page
 from sahra.core.schemas import Page
 from sahra.redemptions.models import IS_CONFIRMED, Redemption
 from sahra.redemptions.schemas import RedemptionResponse, SavingsResponse
@@ -44,7 +44,7 @@ async def get_savings(session: AsyncSession, *, profile_id: UUID, now: datetime)
 
 
 async def list_redemptions(
-    session: AsyncSession, *, profile_id: UUID, page: PageQuery
+    session: AsyncSession, *, profile_id: UUID, page: PageRequest
 ) -> Page[RedemptionResponse]:
     rows, next_cursor = await fetch_page(
         session,

@@ -2,25 +2,13 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sahra.accounts.dependencies import CurrentProfile
 from sahra.core.dependencies import DatabaseSession
 from sahra.venues.errors import NotVenueManagerError, VenueNotActiveError
 from sahra.venues.models import Venue, VenueMember, VenueStatus
-
-
-async def is_venue_manager(session: AsyncSession, *, venue_id: UUID, profile_id: UUID) -> bool:
-    membership = exists().where(
-        VenueMember.venue_id == venue_id, VenueMember.profile_id == profile_id
-    )
-    return bool(await session.scalar(select(membership)))
-
-
-async def list_manager_ids(session: AsyncSession, venue_id: UUID) -> list[UUID]:
-    statement = select(VenueMember.profile_id).where(VenueMember.venue_id == venue_id)
-    return list(await session.scalars(statement))
 
 
 async def get_managed_venue(session: AsyncSession, *, venue_id: UUID, profile_id: UUID) -> Venue:

@@ -1,4 +1,5 @@
 from sahra.core.errors import DomainError
+from sahra.core.middleware import PhotoTooLargeError
 
 
 class NotVenueManagerError(DomainError):
@@ -39,8 +40,5 @@ class UnsupportedPhotoError(DomainError):
     user_message = "We couldn't read that file. Choose a JPEG, PNG or WebP photo."
 
 
-class PhotoTooLargeError(DomainError):
-    status_code = 413
-    code = "photo_too_large"
-    field = "file"
-    user_message = "That photo is too large. Choose one of up to 15 MB and 50 megapixels."
+class PhotoResolutionError(PhotoTooLargeError):
+    user_message = "This photo is too large. The limit is 50 megapixels."

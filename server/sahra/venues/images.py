@@ -6,10 +6,10 @@ from io import BytesIO
 import structlog
 from PIL import Image, ImageCms, ImageOps
 
-from sahra.venues.errors import PhotoTooLargeError, UnsupportedPhotoError
+from sahra.core.middleware import MAX_PHOTO_BYTES, PhotoTooLargeError
+from sahra.venues.errors import PhotoResolutionError, UnsupportedPhotoError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_BYTE_COUNT = 15 * 1024 * 1024
 # The largest frame that cameras sold as 50 megapixels produce.
 MAX_PIXEL_COUNT = 8192 * 6144
 HERO_BOUNDS = (1600, 1600)
@@ -27,12 +27,12 @@ class Renditions:
 
 def create_renditions(content: bytes) -> Renditions:
     """Decode, resize and encode content. This is CPU-bound: call it in a worker thread."""
-    if len(content) > MAX_BYTE_COUNT:
-        raise PhotoTooLargeError(f"byte_count={len(content)} exceeds {MAX_BYTE_COUNT}")
+    if len(content) > MAX_PHOTO_BYTES:
+        raise PhotoTooLargeError(f"byte_count={len(content)} exceeds {MAX_PHOTO_BYTES}")
     try:
         hero_image = decode_photo(content)
     except Image.DecompressionBombError as error:
-        raise PhotoTooLargeError(str(error)) from error
+        raise PhotoResolutionError(str(error)) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise UnsupportedPhotoError(f"decoding failed with {type(error).__name__}") from error
 
@@ -45,7 +45,7 @@ def decode_photo(content: bytes) -> Image.Image:
     image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
     # Image.open has read only the header, so an oversized image is refused before it is decoded.
     if image.width * image.height > MAX_PIXEL_COUNT:
-        raise PhotoTooLargeError(f"size={image.size} exceeds {MAX_PIXEL_COUNT} pixels")
+        raise PhotoResolutionError(f"size={image.size} exceeds {MAX_PIXEL_COUNT} pixels")
 
     image.draft(None, HERO_BOUNDS)
     ImageOps.exif_transpose(image, in_place=True)

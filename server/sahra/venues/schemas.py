@@ -50,7 +50,7 @@ class PhotoResponse(ApiModel):
     url: str
 
 
-class ManagedVenueResponse(ApiModel):
+class PublicVenue(ApiModel):
     id: UUID
     name: str
     type: VenueType
@@ -59,5 +59,8 @@ class ManagedVenueResponse(ApiModel):
     lat: float
     lng: float
     photos: list[str]
+
+
+class ManagedVenueResponse(PublicVenue):
     status: VenueStatus
     pin_updated_at: datetime | None

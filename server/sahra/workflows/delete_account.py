@@ -11,7 +11,6 @@ from sahra.accounts.profiles import anonymize_profile, deactivate_profile
 from sahra.bookings import purge as bookings
 from sahra.core.context import AppContext
 from sahra.core.settings import Settings
-from sahra.door import purge as door
 from sahra.notifications import purge as notifications
 from sahra.plans import purge as plans
 from sahra.redemptions import purge as redemptions
@@ -20,7 +19,7 @@ from sahra.venues import purge as venues
 # Venues can read about the cancellations first, and a job outage of three weeks still meets the
 # 30-day deadline.
 PURGE_DELAY = timedelta(days=7)
-PURGED_PACKAGES = (notifications, bookings, plans, redemptions, door, venues)
+PURGED_PACKAGES = (notifications, bookings, plans, redemptions, venues)
 
 
 async def delete_account(
@@ -28,6 +27,7 @@ async def delete_account(
 ) -> None:
     await bookings.cancel_open_bookings(session, profile_id, now)
     await plans.close_open_plans(session, profile_id, now)
+    # Removing the memberships also unpairs the door devices of a manager.
     await venues.purge_profile_data(session, profile_id)
     await deactivate_profile(session, settings, profile_id=profile_id, email=email, now=now)
 

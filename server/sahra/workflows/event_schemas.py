@@ -1,12 +1,10 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import Field
 
 from sahra.core.schemas import ApiModel
-from sahra.events.models import EventKind, EventStatus
-from sahra.events.schemas import EventChanges, EventFields
+from sahra.events.schemas import EventChanges, EventFields, EventResponse
 from sahra.offers.schemas import MAX_OFFERS_PER_EVENT, EventOfferInput, ManagedOfferResponse
 
 MAX_WEEK_COUNT = 26
@@ -28,16 +26,7 @@ class EventUpdate(EventChanges):
     offers: EventOfferInputs | None = None
 
 
-class ManagedEventResponse(ApiModel):
-    id: UUID
-    venue_id: UUID
-    title: str
-    kind: EventKind
-    performer: str | None
-    starts_at: datetime
-    ends_at: datetime
-    description: str
-    status: EventStatus
+class ManagedEventResponse(EventResponse):
     series_id: UUID | None
     following_count: int = Field(description="Later events of the series that are not cancelled.")
     booking_count: int = Field(description="Bookings that are requested, confirmed or arrived.")

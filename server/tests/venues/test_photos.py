@@ -4,8 +4,8 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image, ImageCms
 
-from sahra.venues.errors import PhotoTooLargeError
-from sahra.venues.images import MAX_BYTE_COUNT, create_renditions
+from sahra.core.middleware import MAX_PHOTO_BYTES, PhotoTooLargeError
+from sahra.venues.images import create_renditions
 
 
 def encode_image(image_format="JPEG", *, size=(64, 48), mode="RGB", color="red", **options):
@@ -122,11 +122,11 @@ async def test_photo_over_50_megapixels_is_refused(upload_photo, side):
 
 def test_photo_over_15_megabytes_is_refused():
     with pytest.raises(PhotoTooLargeError):
-        create_renditions(encode_image().ljust(MAX_BYTE_COUNT + 1, b"\0"))
+        create_renditions(encode_image().ljust(MAX_PHOTO_BYTES + 1, b"\0"))
 
 
 async def test_photo_of_exactly_15_megabytes_is_accepted(upload_photo):
-    assert (await upload_photo(encode_image().ljust(MAX_BYTE_COUNT, b"\0"))).status_code == 201
+    assert (await upload_photo(encode_image().ljust(MAX_PHOTO_BYTES, b"\0"))).status_code == 201
 
 
 async def test_concurrent_uploads_stop_at_eight(upload_photo, get_public_photos):
