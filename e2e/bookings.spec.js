@@ -6,8 +6,7 @@ import {
   sendChatMessage,
 } from "./support/bookings";
 import { expect, LOGINS, test } from "./support/fixtures";
-
-const getButton = (page, name) => page.getByRole("button", { name });
+import { getButton } from "./support/locators";
 
 async function openOwnRequest({ api, openApp }) {
   const token = await api.signIn(LOGINS.secondGuest);

@@ -11,12 +11,10 @@ import {
   typeCode,
 } from "./support/door";
 import { expect, LOGINS, test } from "./support/fixtures";
+import { getButton, getHeading } from "./support/locators";
 
 const OFFER_TITLE = "25% off food";
 const NEW_PIN = "730584";
-
-const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("acceptance check 6: entering a redeemed code again shows Already used", async ({
   page,

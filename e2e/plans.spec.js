@@ -1,25 +1,25 @@
 import { passAgeGate, signInThroughUi } from "./support/accounts";
 import { expect, LOGINS, test } from "./support/fixtures";
+import { getButton } from "./support/locators";
 import {
   createPlan,
   findEventId,
   findSeededPlan,
   getVoteOption,
-  pressButton,
   SEEDED_PLAN_TITLE,
 } from "./support/plans";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
 async function createPlanFromEvent(page, title) {
-  await pressButton(page, "Add to a plan");
-  await pressButton(page, "New plan");
+  await getButton(page, "Add to a plan").click();
+  await getButton(page, "New plan").click();
   await page.getByRole("textbox", { name: "Plan name" }).fill(title);
-  await pressButton(page, "Create plan");
+  await getButton(page, "Create plan").click();
 }
 
 async function addOption(page, title) {
-  await pressButton(page, "Add nights");
+  await getButton(page, "Add nights").click();
   const candidate = page.getByRole("checkbox", { name: new RegExp(`^${title},`) });
   await candidate.click();
   await expect(candidate).toBeChecked();
@@ -27,7 +27,7 @@ async function addOption(page, title) {
 }
 
 async function readSharedPath(page) {
-  await pressButton(page, "Share link");
+  await getButton(page, "Share link").click();
   await expect(page.getByText(/^Copied/)).toBeVisible();
   const message = await page.evaluate(() => navigator.clipboard.readText());
   return message.match(/\/plan\/\w{22}$/)[0];
@@ -78,11 +78,11 @@ test("a member sees the winner, then the status of its table", async ({
   await expect(memberPage.getByRole("button", { name: "Plan actions" })).toBeVisible();
   await openApp(path, { token });
 
-  await pressButton(page, "Pick the winner");
-  await pressButton(page, "Go with Oud After Dark");
+  await getButton(page, "Pick the winner").click();
+  await getButton(page, "Go with Oud After Dark").click();
   await expect(memberPage.getByRole("button", { name: /^Winner: Oud After Dark/ })).toBeVisible();
 
-  await pressButton(page, "Book a table");
+  await getButton(page, "Book a table").click();
   await page.getByRole("button", { name: /^Request a table for 2/ }).click();
   await expect(memberPage.getByText("Requested", { exact: true })).toBeVisible();
 
@@ -107,10 +107,10 @@ test("a member votes again after the creator removes their option", async ({
   await expect(getVoteOption(memberPage, "Brass on the Creek")).toBeChecked();
   await openApp(path, { token });
 
-  await pressButton(page, "Plan actions");
-  await pressButton(page, "Remove a night");
+  await getButton(page, "Plan actions").click();
+  await getButton(page, "Remove a night").click();
   await getVoteOption(page.getByRole("dialog"), "Brass on the Creek").click();
-  await pressButton(page, "Remove Brass on the Creek");
+  await getButton(page, "Remove Brass on the Creek").click();
   await expect(getVoteOption(memberPage, "Brass on the Creek")).toBeHidden();
   await getVoteOption(memberPage, "Rosé Hour").click();
 
@@ -121,18 +121,18 @@ test("an unknown link reads Plan ended and leads to Tonight", async ({ page, ope
   await openApp("/plan/aaaaaaaaaaaaaaaaaaaaaa");
   await expect(page.getByRole("heading", { name: "Plan ended" })).toBeVisible();
 
-  await pressButton(page, "See what’s on tonight");
+  await getButton(page, "See what’s on tonight").click();
 
   await expect(page.getByRole("heading", { name: "Friday night" })).toBeVisible();
 });
 
 test("closing the new plan form asks before discarding a typed name", async ({ page, openApp }) => {
   await openApp("/my-nights", { signedInAs: LOGINS.guest });
-  await pressButton(page, "New plan");
+  await getButton(page, "New plan").click();
   await page.getByRole("textbox", { name: "Plan name" }).fill("Maya");
 
-  await pressButton(page, "Close");
-  await pressButton(page, "Discard changes");
+  await getButton(page, "Close").click();
+  await getButton(page, "Discard changes").click();
 
   await expect(page.getByRole("heading", { name: "My nights" })).toBeVisible();
 });
@@ -156,9 +156,9 @@ test("a member who left rejoins by opening the link again", async ({ page, api, 
   const token = await api.signIn(LOGINS.secondGuest);
   const path = `/plan/${(await findSeededPlan(api, token)).shareToken}`;
   await openApp(path, { token });
-  await pressButton(page, "Plan actions");
-  await pressButton(page, "Leave this plan");
-  await pressButton(page, "Leave the plan");
+  await getButton(page, "Plan actions").click();
+  await getButton(page, "Leave this plan").click();
+  await getButton(page, "Leave the plan").click();
   await expect(page.getByText("You’ve left the plan.")).toBeVisible();
   expect(await findSeededPlan(api, token)).toBeUndefined();
 
@@ -170,7 +170,7 @@ test("a member who left rejoins by opening the link again", async ({ page, api, 
 test("a tap on the scrim closes a sheet", async ({ page, api, openApp }) => {
   const token = await api.signIn(LOGINS.guest);
   await openApp(`/plan/${(await findSeededPlan(api, token)).shareToken}`, { token });
-  await pressButton(page, "Plan actions");
+  await getButton(page, "Plan actions").click();
 
   await page.getByRole("button", { name: "Dismiss" }).click({ position: { x: 100, y: 200 } });
 

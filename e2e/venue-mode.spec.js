@@ -1,14 +1,8 @@
 import { enterEmailedCode, signInThroughUi } from "./support/accounts";
 import { expect, LOGINS, test } from "./support/fixtures";
+import { getButton, getField } from "./support/locators";
 import { getCards } from "./support/map";
-import {
-  addSecondVenue,
-  getButton,
-  getCoverPath,
-  getField,
-  pickDateTime,
-  pickPhotos,
-} from "./support/venueMode";
+import { addSecondVenue, getCoverPath, pickDateTime, pickPhotos } from "./support/venueMode";
 
 const AS_MANAGER = { signedInAs: LOGINS.manager };
 

@@ -2,17 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { findFridayEvent, requestTable, sendChatMessage } from "../support/bookings";
 import { expect, LOGINS, test } from "../support/fixtures";
-import { captureScreen } from "../support/screens";
+import { getButton } from "../support/locators";
+import { captureScreen, captureWithText } from "../support/screens";
 
 const LONG_NAME = "Alexandria-Maryam Featherstonehaugh bint Abdulrahman";
 const LONG_NOTE = `نحتفل بعيد ميلاد مايا 🎂 ${"We would love a table near the band, please. ".repeat(5)}`;
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
-async function captureWithText(page, text, screenName) {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(page, screenName);
-}
 
 test("booking form", async ({ page, api, openApp }) => {
   const { venueId, eventId } = await findFridayEvent(api);

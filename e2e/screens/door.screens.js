@@ -9,16 +9,10 @@ import {
   typeCode,
 } from "../support/door";
 import { expect, LOGINS, test } from "../support/fixtures";
-import { captureScreen } from "../support/screens";
+import { getButton } from "../support/locators";
+import { captureScreen, captureWithText } from "../support/screens";
 
 const WRONG_PIN = "905172";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
-async function captureWithText(page, text, screenName) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScreen(page, screenName);
-}
 
 test("door keypad", async ({ page, openApp, api }) => {
   await openApp("/door", buildDoorPhone(await pairDoorDevice(api)));

@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
 
 import { expect, LOGINS, test } from "../support/fixtures";
+import { getButton } from "../support/locators";
 import {
   createPlan,
   findEventId,
   findSeededPlan,
   getVoteOption,
-  pressButton,
   SEEDED_PLAN_TITLE,
 } from "../support/plans";
-import { captureScreen } from "../support/screens";
+import { captureScreen, captureWithText } from "../support/screens";
 
 const LONG_TITLE = "Farewell drinks for Omar before he moves to Lisbon 🎉 سهرة";
 
@@ -19,24 +19,19 @@ async function signInWithSeededPlan(api, email = LOGINS.guest) {
   return { token, plan, path: `/plan/${plan.shareToken}` };
 }
 
-async function captureWhenVisible(page, text, screenName) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, screenName);
-}
-
 test("open plan and its sheets", async ({ page, api, openApp }) => {
   const { token, path } = await signInWithSeededPlan(api);
   await openApp(path, { token });
-  await captureWhenVisible(page, "Your vote", "plan-open");
-  await pressButton(page, "Plan actions");
-  await captureWhenVisible(page, "Rename", "plan-menu");
-  await pressButton(page, "Rename");
-  await captureWhenVisible(page, "Save name", "plan-rename");
+  await captureWithText(page, "Your vote", "plan-open");
+  await getButton(page, "Plan actions").click();
+  await captureWithText(page, "Rename", "plan-menu");
+  await getButton(page, "Rename").click();
+  await captureWithText(page, "Save name", "plan-rename");
   await page.keyboard.press("Escape");
-  await pressButton(page, "Pick the winner");
-  await captureWhenVisible(page, "Keep voting", "plan-pick-winner");
-  await pressButton(page, "Go with Dune Frequency");
-  await captureWhenVisible(page, "Final votes", "plan-closed");
+  await getButton(page, "Pick the winner").click();
+  await captureWithText(page, "Keep voting", "plan-pick-winner");
+  await getButton(page, "Go with Dune Frequency").click();
+  await captureWithText(page, "Final votes", "plan-closed");
 });
 
 test("closed plan with a table", async ({ page, api, openApp }) => {
@@ -59,7 +54,7 @@ test("closed plan with a table", async ({ page, api, openApp }) => {
     body: { bookingId: booking.id },
   });
   await openApp(path, { signedInAs: LOGINS.secondGuest });
-  await captureWhenVisible(page, "Table for 7", "plan-closed-member");
+  await captureWithText(page, "Table for 7", "plan-closed-member");
 });
 
 test("long title, several nights and a cancelled option, offline", async ({
@@ -83,28 +78,28 @@ test("long title, several nights and a cancelled option, offline", async ({
   await captureScreen(page, "plan-long");
   await page.context().setOffline(true);
   await getVoteOption(page, "Brass on the Creek").click();
-  await captureWhenVisible(page, "Check your connection", "plan-offline");
+  await captureWithText(page, "Check your connection", "plan-offline");
 });
 
 test("from an event to a new plan", async ({ page, api, openApp }) => {
   await openApp(`/event/${await findEventId(api, "Oud After Dark")}`, { signedInAs: LOGINS.guest });
-  await pressButton(page, "Add to a plan");
-  await captureWhenVisible(page, SEEDED_PLAN_TITLE, "plan-add-sheet");
-  await pressButton(page, "New plan");
-  await captureWhenVisible(page, "First option", "plan-new");
-  await pressButton(page, "Friday night");
-  await pressButton(page, "Create plan");
-  await pressButton(page, "Add nights");
-  await captureWhenVisible(page, "Rosé Hour", "plan-add-nights");
+  await getButton(page, "Add to a plan").click();
+  await captureWithText(page, SEEDED_PLAN_TITLE, "plan-add-sheet");
+  await getButton(page, "New plan").click();
+  await captureWithText(page, "First option", "plan-new");
+  await getButton(page, "Friday night").click();
+  await getButton(page, "Create plan").click();
+  await getButton(page, "Add nights").click();
+  await captureWithText(page, "Rosé Hour", "plan-add-nights");
 });
 
 test("empty, ended and loading plans", async ({ page, api, openApp }) => {
   const token = await api.signIn(LOGINS.guest);
   const plan = await createPlan(api, token, {});
   await openApp(`/plan/${plan.shareToken}`, { token });
-  await captureWhenVisible(page, "Nothing to vote on yet", "plan-empty");
+  await captureWithText(page, "Nothing to vote on yet", "plan-empty");
   await page.goto("/plan/unknown");
-  await captureWhenVisible(page, "Plan ended", "plan-ended");
+  await captureWithText(page, "Plan ended", "plan-ended");
   await page.route(`${api.url}/plans/*`, () => {});
   await page.reload();
   await expect(page.getByRole("progressbar")).toBeVisible();
@@ -114,19 +109,19 @@ test("empty, ended and loading plans", async ({ page, api, openApp }) => {
 test("landing page", async ({ page, api }) => {
   const { path } = await signInWithSeededPlan(api);
   await page.goto(api.url + path);
-  await captureWhenVisible(page, "Open in Sahra", "plan-landing");
+  await captureWithText(page, "Open in Sahra", "plan-landing");
 });
 
 test("My nights", async ({ page, openApp }) => {
   await openApp("/my-nights", { signedInAs: LOGINS.guest });
-  await captureWhenVisible(page, SEEDED_PLAN_TITLE, "my-nights");
+  await captureWithText(page, SEEDED_PLAN_TITLE, "my-nights");
   await page.context().setOffline(true);
-  await captureWhenVisible(page, "Last updated", "my-nights-offline");
+  await captureWithText(page, "Last updated", "my-nights-offline");
 });
 
 test("My nights signed out", async ({ page, openApp }) => {
   await openApp("/my-nights");
-  await captureWhenVisible(page, "Keep your nights here", "my-nights-signed-out");
+  await captureWithText(page, "Keep your nights here", "my-nights-signed-out");
 });
 
 test("My nights of a new guest", async ({ page, api, openApp }) => {
@@ -137,8 +132,8 @@ test("My nights of a new guest", async ({ page, api, openApp }) => {
   const listUrl = `${api.url}/plans?*`;
   await page.route(listUrl, (route) => route.abort());
   await openApp("/my-nights", { token });
-  await captureWhenVisible(page, "No connection", "my-nights-failed");
+  await captureWithText(page, "No connection", "my-nights-failed");
   await page.unroute(listUrl);
-  await pressButton(page, "Retry");
-  await captureWhenVisible(page, "No nights yet", "my-nights-empty");
+  await getButton(page, "Retry").click();
+  await captureWithText(page, "No nights yet", "my-nights-empty");
 });

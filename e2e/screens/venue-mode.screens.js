@@ -1,12 +1,7 @@
 import { expect, LOGINS, test } from "../support/fixtures";
+import { getButton, getField } from "../support/locators";
 import { captureScreen } from "../support/screens";
-import {
-  addSecondVenue,
-  getButton,
-  getCoverPath,
-  getField,
-  pickPhotos,
-} from "../support/venueMode";
+import { addSecondVenue, getCoverPath, pickPhotos } from "../support/venueMode";
 
 const AS_MANAGER = { signedInAs: LOGINS.manager };
 

@@ -20,7 +20,3 @@ export async function findSeededPlan(api, token) {
 export function getVoteOption(page, title) {
   return page.getByRole("radio", { name: new RegExp(`^${title},`) });
 }
-
-export function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}

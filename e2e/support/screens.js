@@ -32,3 +32,9 @@ export async function captureScreen(page, screenName) {
   }
   expect.soft(await listSeriousViolations(page), `axe findings on ${screenName}`).toEqual([]);
 }
+
+/** Waits until text is visible, then captures the screen. */
+export async function captureWithText(page, text, screenName) {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  await captureScreen(page, screenName);
+}

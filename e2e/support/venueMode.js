@@ -2,16 +2,10 @@ import path from "node:path";
 
 import { expect } from "@playwright/test";
 
+import { getButton } from "./locators";
+
 export function getCoverPath(name) {
   return path.resolve(__dirname, `../../assets/covers/${name}.webp`);
-}
-
-export function getButton(scope, name) {
-  return scope.getByRole("button", { name, exact: typeof name === "string" });
-}
-
-export function getField(page, name) {
-  return page.getByRole("textbox", { name, exact: true });
 }
 
 /** files are paths or Playwright file payloads. */

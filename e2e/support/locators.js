@@ -1,0 +1,13 @@
+/** Each function takes a page or a locator. A string name must match exactly. */
+
+export function getButton(scope, name) {
+  return scope.getByRole("button", { name, exact: true });
+}
+
+export function getField(scope, name) {
+  return scope.getByRole("textbox", { name, exact: true });
+}
+
+export function getHeading(scope, name) {
+  return scope.getByRole("heading", { name, exact: true });
+}
