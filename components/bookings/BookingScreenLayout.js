@@ -3,12 +3,10 @@ import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-co
 
 import { getCounterpartName } from "../../lib/domain/bookingLabels";
 import { useNow } from "../../lib/hooks/clock";
-import { useIsOnline } from "../../lib/hooks/network";
 import BookingChat from "../chat/BookingChat";
 import ReportChatButton from "../chat/ReportChatButton";
-import ReconnectNotice from "../realtime/ReconnectNotice";
+import LiveQueryNotice from "../realtime/LiveQueryNotice";
 import EmptyLayout from "../ui/EmptyLayout";
-import LastUpdatedNotice from "../ui/LastUpdatedNotice";
 import { useGoBack } from "../ui/navigation";
 import RequestFailedLayout from "../ui/RequestFailedLayout";
 import Screen from "../ui/Screen";
@@ -48,7 +46,6 @@ function BookingPlaceholder({ query, side }) {
 /** One booking for either side: its ticket and that side's `Actions` above the chat. */
 export default function BookingScreenLayout({ query, side, Actions }) {
   const now = useNow();
-  const isOnline = useIsOnline();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const booking = isRefused(query) ? undefined : query.data;
 
@@ -80,8 +77,7 @@ export default function BookingScreenLayout({ query, side, Actions }) {
                 keyboardShouldPersistTaps="handled"
                 contentContainerClassName="gap-2.5 px-5 pb-2.5 pt-0.5"
               >
-                <LastUpdatedNotice query={query} />
-                {isOnline && !query.isError && <ReconnectNotice />}
+                <LiveQueryNotice query={query} />
                 <BookingTicket booking={booking} side={side} now={now} />
                 <Actions booking={booking} now={now} />
               </ScrollView>

@@ -15,7 +15,7 @@ const DECLINE_REASONS = ["Fully booked", "Party too large", "Closed at that time
 const OUTCOMES = { confirmed: "Table confirmed", declined: "Request declined" };
 
 /** The venue's Decline and Confirm buttons, after an optional `leading` control. */
-export default function RequestActions({ booking, now, leading, onAnswer }) {
+export default function RequestActions({ booking, now, leading }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const mutation = useBookingStatusMutation(booking.id, "venue");
   const { guestName } = booking;
@@ -24,7 +24,6 @@ export default function RequestActions({ booking, now, leading, onAnswer }) {
 
   // mutateAsync, because a frame may unmount this component before the response arrives.
   async function answerRequest(update) {
-    onAnswer?.();
     try {
       await mutation.mutateAsync(update);
     } catch (error) {

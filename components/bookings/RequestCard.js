@@ -11,7 +11,7 @@ import NearbyGuestCount from "./NearbyGuestCount";
 import RequestActions from "./RequestActions";
 import VenueBookingSummary from "./VenueBookingSummary";
 
-export default function RequestCard({ booking, now, onAnswer }) {
+export default function RequestCard({ booking, now }) {
   const { guestName, note, unreadCount } = booking;
   const notice = describeNotice(booking);
   const elapsedTime = formatElapsedTime(booking.createdAt, now);
@@ -35,7 +35,7 @@ export default function RequestCard({ booking, now, onAnswer }) {
       )}
       {Boolean(note) && <AppText color="foregroundMuted">“{note}”</AppText>}
       <NearbyGuestCount booking={booking} />
-      <RequestActions booking={booking} now={now} leading={chatButton} onAnswer={onAnswer} />
+      <RequestActions booking={booking} now={now} leading={chatButton} />
     </Card>
   );
 }

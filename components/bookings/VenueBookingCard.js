@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { formatBookingNight } from "../../lib/domain/bookingLabels";
 import { getDisplayStatus, STATUS_LABELS } from "../../lib/domain/bookingStatus";
-import { formatCount } from "../../lib/domain/text";
+import { formatCount, joinDetails } from "../../lib/domain/text";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
@@ -14,9 +14,7 @@ import VenueBookingSummary from "./VenueBookingSummary";
 /** A row of the venue's Confirmed and Past lists. */
 export default function VenueBookingCard({ booking, now }) {
   const { event, unreadCount } = booking;
-  const detail = [formatCount(booking.partySize, "guest"), event?.title]
-    .filter(Boolean)
-    .join(" · ");
+  const detail = joinDetails(formatCount(booking.partySize, "guest"), event?.title);
   const unreadLabel = unreadCount > 0 && formatCount(unreadCount, "new message");
   const hasStatusBadge = booking.status !== "confirmed";
   const labels = [

@@ -56,11 +56,46 @@ test("one tap confirms a request and removes it", async () => {
   expect(await screen.findByText("No requests waiting")).toBeOnTheScreen();
 });
 
+test("a confirmed request leaves the list although the refetch fails", async () => {
+  mockApi.onPatch().reply(200, buildBooking({ status: "confirmed" }));
+  await renderList([nadiaRequest, karimRequest]);
+  await screen.findByText("Nadia Halabi");
+  mockApi.onGet(LIST_PATH).networkError();
+
+  await pressControl("button", "Confirm Nadia Halabi");
+  await advanceTime(1);
+
+  expect(screen.queryByText("Nadia Halabi")).toBeNull();
+  expect(screen.getByText("Karim Odell")).toBeOnTheScreen();
+});
+
+test.each([
+  [100, 0],
+  [500, 1],
+])("a tap %i ms after a request has moved up sends %i updates", async (delayMs, updateCount) => {
+  mockApi.onPatch().reply(200, { ...karimRequest, status: "confirmed" });
+  await renderList([nadiaRequest, karimRequest]);
+  await screen.findByText("Nadia Halabi");
+  await advanceTime(500);
+  replyWithBookings([karimRequest]);
+  await emitFrame({ type: "booking.status", bookingId: nadiaRequest.id, status: "cancelled" });
+  await advanceTime(1);
+  await advanceTime(delayMs);
+
+  await pressControl("button", "Confirm Karim Odell");
+
+  expect(listUpdates()).toHaveLength(updateCount);
+});
+
 test("a double tap does not confirm the next request", async () => {
   mockApi.onPatch().reply(200, buildBooking({ status: "confirmed" }));
   await renderList([nadiaRequest, karimRequest]);
+  await screen.findByText("Nadia Halabi");
+  await advanceTime(500);
+  replyWithBookings([karimRequest]);
 
   await pressControl("button", "Confirm Nadia Halabi");
+  await advanceTime(100);
   await pressControl("button", "Confirm Karim Odell");
 
   expect(listUpdates()).toHaveLength(1);
@@ -96,7 +131,6 @@ test("a confirmation that failed on the network can be retried", async () => {
   mockApi.onPatch().networkError();
   await renderList([nadiaRequest]);
   await pressControl("button", "Confirm Nadia Halabi");
-  await advanceTime(500);
 
   await pressControl("button", "Retry");
 

@@ -3,11 +3,9 @@ import { ScrollView, View } from "react-native";
 
 import { formatDate, getNight } from "../../lib/domain/dubaiTime";
 import { useNow } from "../../lib/hooks/clock";
-import { useIsOnline } from "../../lib/hooks/network";
 import { useLiveResults, useResultsQuery } from "../../lib/hooks/results";
 import DoorModeButton from "../door/DoorModeButton";
-import ReconnectNotice from "../realtime/ReconnectNotice";
-import LastUpdatedNotice from "../ui/LastUpdatedNotice";
+import LiveQueryNotice from "../realtime/LiveQueryNotice";
 import PullToRefresh from "../ui/PullToRefresh";
 import RequestFailedLayout from "../ui/RequestFailedLayout";
 import Screen from "../ui/Screen";
@@ -37,7 +35,6 @@ function DashboardSkeleton() {
 /** Mount with `key={venue.id}`, so that switching venue starts afresh. */
 export default function DashboardScreen({ venue }) {
   const night = getNight(useNow());
-  const isOnline = useIsOnline();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const tonightQuery = useResultsQuery(venue.id, DEFAULT_DAY_COUNT);
   const periodQuery = useResultsQuery(venue.id, dayCount);
@@ -58,8 +55,7 @@ export default function DashboardScreen({ venue }) {
     const staleQuery = tonightQuery.isError || !periodQuery.data ? tonightQuery : periodQuery;
     return (
       <>
-        <LastUpdatedNotice query={staleQuery} onAction={refetchResults} />
-        {isOnline && !staleQuery.isError && <ReconnectNotice />}
+        <LiveQueryNotice query={staleQuery} onAction={refetchResults} />
         <TonightBookings venueId={venue.id} tonight={tonight} />
         <TonightFigures tonight={tonight} />
         <ResultsSection query={periodQuery} dayCount={dayCount} onDayCountChange={setDayCount} />

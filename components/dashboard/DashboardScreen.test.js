@@ -146,7 +146,7 @@ test("the waiting requests of every night lead to Bookings", async () => {
 
   fireEvent.press(screen.getByRole("button", { name: "Answer 5 requests" }));
 
-  expect(screen).toHavePathname("/venue/bookings");
+  expect(screen).toHavePathnameWithParams("/venue/bookings?view=requests");
 });
 
 test("30 days charts thirty nights", async () => {

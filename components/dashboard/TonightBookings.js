@@ -88,7 +88,9 @@ export default function TonightBookings({ venueId, tonight }) {
       </View>
       <PressableScale
         className="min-h-12 flex-row items-center gap-3 border-t border-divider px-4 py-2"
-        onPress={() => router.navigate("/venue/bookings")}
+        onPress={() =>
+          router.navigate(`/venue/bookings?view=${requestCount > 0 ? "requests" : "confirmed"}`)
+        }
       >
         <AppText
           variant="label"

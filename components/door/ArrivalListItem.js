@@ -1,12 +1,15 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { formatTime } from "../../lib/domain/dubaiTime";
-import { formatCount } from "../../lib/domain/text";
+import { formatCount, joinDetails } from "../../lib/domain/text";
 import { holdArrival, undoArrival } from "../../lib/session/doorSync";
 import { playSelectionHaptic, playSuccessHaptic } from "../../lib/theme/haptics";
 import ActionButton from "../ui/ActionButton";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
+
+// Below this width the time moves under the name, which would otherwise break inside words.
+const MIN_TIME_COLUMN_WINDOW_WIDTH = 360;
 
 function ArrivalButton({ booking }) {
   const { id, guestName, isUndoable } = booking;
@@ -55,20 +58,28 @@ function ArrivalTime({ booking }) {
   );
 }
 
-export default function ArrivalListItem({ booking }) {
+export default function ArrivalListItem({ booking, style }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTimeColumn = width / fontScale >= MIN_TIME_COLUMN_WINDOW_WIDTH;
   const isExpected = booking.status === "confirmed";
-  const partySize = formatCount(booking.partySize, "guest");
+  const time = formatTime(booking.startsAt);
+  const detailPrefix = booking.isUndoable ? "Arrived" : !hasTimeColumn && time;
 
   return (
-    <View className="min-h-[68px] flex-row items-center gap-3.5 border-b border-divider py-2.5">
-      <AppText
-        tabular
-        variant="section"
-        color={isExpected ? "foreground" : "foregroundSubtle"}
-        maxFontSizeMultiplier={1.3}
-      >
-        {formatTime(booking.startsAt)}
-      </AppText>
+    <View
+      className="min-h-[68px] flex-row items-center gap-3.5 border-b border-divider py-2.5"
+      style={style}
+    >
+      {hasTimeColumn && (
+        <AppText
+          tabular
+          variant="section"
+          color={isExpected ? "foreground" : "foregroundSubtle"}
+          maxFontSizeMultiplier={1.3}
+        >
+          {time}
+        </AppText>
+      )}
       <View accessible className="flex-1">
         <AppText
           variant="item"
@@ -81,7 +92,7 @@ export default function ArrivalListItem({ booking }) {
           variant="detail"
           color={booking.isUndoable ? "statusPositive" : "foregroundSubtle"}
         >
-          {booking.isUndoable ? `Arrived · ${partySize}` : partySize}
+          {joinDetails(detailPrefix, formatCount(booking.partySize, "guest"))}
         </AppText>
       </View>
       {isExpected && <ArrivalButton booking={booking} />}

@@ -8,13 +8,14 @@ import {
 } from "../../lib/domain/doorList";
 import { formatCount } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
+import LiveQueryNotice from "../realtime/LiveQueryNotice";
 import AppText from "../ui/AppText";
 import EmptyLayout from "../ui/EmptyLayout";
-import LastUpdatedNotice from "../ui/LastUpdatedNotice";
 import LinkButton from "../ui/LinkButton";
 import PullToRefresh from "../ui/PullToRefresh";
 import RequestFailedLayout from "../ui/RequestFailedLayout";
 import SectionTitle from "../ui/SectionTitle";
+import { useShiftLock } from "../ui/shiftLock";
 import SkeletonBlock from "../ui/SkeletonBlock";
 import SkeletonGroup from "../ui/SkeletonGroup";
 import ArrivalListItem from "./ArrivalListItem";
@@ -63,6 +64,9 @@ export default function ArrivalsPanel({ query, bookings }) {
   const now = useNow();
   const [searchText, setSearchText] = useState("");
   const [areLaterBookingsShown, setAreLaterBookingsShown] = useState(false);
+  const isExpanded = areLaterBookingsShown || searchText.trim() !== "";
+  const rows = buildRows(filterByGuestName(bookings ?? [], searchText), { isExpanded, now });
+  const getRowStyle = useShiftLock(rows.map(({ key }) => key));
   const refreshControl = <PullToRefresh onRefresh={query.refetch} />;
 
   if (query.isPending) return <ArrivalsSkeleton />;
@@ -70,7 +74,7 @@ export default function ArrivalsPanel({ query, bookings }) {
   if (bookings.length === 0) {
     return (
       <ScrollView contentContainerClassName="grow" refreshControl={refreshControl}>
-        <LastUpdatedNotice query={query} className="mx-5" />
+        <LiveQueryNotice query={query} className="mx-5" />
         <EmptyLayout
           title="No tables booked tonight"
           message="A booking appears here as soon as a manager confirms it."
@@ -79,8 +83,8 @@ export default function ArrivalsPanel({ query, bookings }) {
     );
   }
 
-  function renderRow({ item: { title, bookingCount, booking, hiddenCount } }) {
-    if (booking) return <ArrivalListItem booking={booking} />;
+  function renderRow({ item: { title, bookingCount, booking, hiddenCount }, index }) {
+    if (booking) return <ArrivalListItem booking={booking} style={getRowStyle(index)} />;
     if (title) return <SectionTitle title={title} detail={bookingCount} className="mt-3" />;
     return (
       <LinkButton
@@ -90,21 +94,20 @@ export default function ArrivalsPanel({ query, bookings }) {
     );
   }
 
-  const isExpanded = areLaterBookingsShown || searchText.trim() !== "";
   return (
     <>
       <View className="px-5">
         <GuestSearchField value={searchText} onChangeText={setSearchText} />
       </View>
       <FlatList
-        data={buildRows(filterByGuestName(bookings, searchText), { isExpanded, now })}
+        data={rows}
         renderItem={renderRow}
         initialNumToRender={16}
         refreshControl={refreshControl}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-5 pb-6"
-        ListHeaderComponent={<LastUpdatedNotice query={query} className="mt-2.5" />}
+        ListHeaderComponent={<LiveQueryNotice query={query} className="mt-2.5" />}
         ListEmptyComponent={
           <AppText color="foregroundMuted" className="pt-8 text-center">
             No booking tonight under “{searchText.trim()}”. Try part of the name.

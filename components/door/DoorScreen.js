@@ -47,9 +47,19 @@ export default function DoorScreen() {
             { value: "arrivals", label: formatArrivalsLabel(bookings), icon: "people" },
           ]}
         />
-        <QueueNotice />
+        {panel === "scanner" && <QueueNotice />}
       </View>
-      {panel === "scanner" ? <ScannerPanel /> : <ArrivalsPanel query={query} bookings={bookings} />}
+      {panel === "scanner" ? (
+        <ScannerPanel />
+      ) : (
+        <>
+          <View className="flex-1">
+            <ArrivalsPanel query={query} bookings={bookings} />
+          </View>
+          {/* Below the list, so that it does not move the rows when it appears. */}
+          <QueueNotice className="mx-5 my-2" />
+        </>
+      )}
     </Screen>
   );
 }

@@ -66,6 +66,17 @@ describe("arrivals", () => {
     expect(screen.getByRole("button", { name: "Mark arrived: Karim Odell" })).toBeOnTheScreen();
   });
 
+  test("a row ignores a tap just after it has replaced an arrived one", async () => {
+    mockApi.onPost(ARRIVAL_URL).reply(200, ARRIVED_BOOKING);
+    await renderArrivals([buildDoorBooking(), buildDoorBooking({ id: "2", guestName: "Hana" })]);
+    await press("Mark arrived: Karim Odell");
+    await advanceTime(5000);
+
+    await press("Mark arrived: Hana");
+
+    expect(screen.queryByRole("button", { name: "Undo arrival: Hana" })).toBeNull();
+  });
+
   test("an offline arrival waits, then syncs on reconnecting", async () => {
     mockApi.onPost(ARRIVAL_URL).networkError();
     await renderArrivals();

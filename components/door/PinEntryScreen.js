@@ -73,7 +73,7 @@ export default function PinEntryScreen({ title, message, icon, mutation, headerP
 
   return (
     <Screen edges={["top", "bottom"]}>
-      <ScreenHeader title={`Door mode · ${venueName}`} {...headerProps} />
+      <ScreenHeader title={isCompact ? venueName : `Door mode · ${venueName}`} {...headerProps} />
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerClassName="grow items-center justify-between px-5 pb-2"

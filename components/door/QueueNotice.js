@@ -23,7 +23,7 @@ function describeQueue(waitingCount, results) {
 }
 
 /** Counts the items that wait for a connection, then reports their results until cleared. */
-export default function QueueNotice() {
+export default function QueueNotice({ className }) {
   const { deferredItems, results } = useDoorQueue();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -32,6 +32,7 @@ export default function QueueNotice() {
       {deferredItems.length + results.length > 0 && (
         <NoticeBanner
           {...describeQueue(deferredItems.length, results)}
+          className={className}
           actionLabel="Review"
           onAction={() => setIsSheetVisible(true)}
         />

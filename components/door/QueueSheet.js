@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { describeScanResult } from "../../lib/domain/doorResults";
 import { formatRecentTime } from "../../lib/domain/dubaiTime";
+import { joinDetails } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
 import { syncDoorQueue } from "../../lib/hooks/doorQueue";
 import { removeResults } from "../../lib/session/doorQueue";
@@ -40,7 +41,7 @@ function QueueEntry({ entry, now }) {
       <View className="flex-1">
         <AppText variant="item">{title}</AppText>
         <AppText variant="detail" color="foregroundMuted">
-          {details.filter(Boolean).join(" · ")}
+          {joinDetails(...details)}
         </AppText>
       </View>
       <AppText tabular variant="detail" color="foregroundSubtle">

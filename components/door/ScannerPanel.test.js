@@ -109,6 +109,21 @@ test("one code reported five times in 100 ms sends one request", async () => {
   expect(screen.getByLabelText("Valid – 25% off food")).toBeOnTheScreen();
 });
 
+test.each([
+  [500, 1],
+  [2000, 2],
+])("a redeemed QR in view %i ms after Scan next makes %i requests", async (delayMs, count) => {
+  mockResult();
+  await renderPanel();
+  await scan(QR_TEXT);
+  await press("Scan next");
+  await advanceTime(delayMs);
+
+  await scan(QR_TEXT);
+
+  expect(listPostedBodies("/redemptions")).toHaveLength(count);
+});
+
 test("without an answer the result is saved, never valid", async () => {
   mockApi.onPost("/redemptions").timeout();
   await renderPanel();

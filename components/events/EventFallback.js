@@ -2,8 +2,9 @@ import { ScrollView, View } from "react-native";
 
 import { getTimeZoneLabel } from "../../lib/domain/dubaiTime";
 import { getEventKindLabel } from "../../lib/domain/eventKinds";
-import { formatEventHours, formatEventProgress, joinDetails } from "../../lib/domain/listings";
+import { formatEventHours, formatEventProgress } from "../../lib/domain/listings";
 import { isLive } from "../../lib/domain/slots";
+import { joinDetails } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
 import { useCachedListing } from "../../lib/hooks/listings";
 import RequestFailedNotice from "../ui/RequestFailedNotice";

@@ -4,13 +4,9 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { getTimeZoneLabel } from "../../lib/domain/dubaiTime";
 import { getEventKindLabel } from "../../lib/domain/eventKinds";
-import {
-  formatAddress,
-  formatEventHours,
-  formatEventProgress,
-  joinDetails,
-} from "../../lib/domain/listings";
+import { formatAddress, formatEventHours, formatEventProgress } from "../../lib/domain/listings";
 import { hasEnded, isLive } from "../../lib/domain/slots";
+import { joinDetails } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
 import { useEventQuery } from "../../lib/hooks/listings";
 import { openSignIn, useRequireSignIn } from "../../lib/hooks/signIn";

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { formatDate, getTimeZoneLabel } from "../../lib/domain/dubaiTime";
-import { joinDetails } from "../../lib/domain/listings";
 import { listBrowsableNights } from "../../lib/domain/slots";
+import { joinDetails } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
 import { toggleKind, useListingFilterStore } from "../../lib/hooks/listingFilters";
 import { useNightListings } from "../../lib/hooks/listings";

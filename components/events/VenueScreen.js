@@ -2,8 +2,9 @@ import { router } from "expo-router";
 import { View } from "react-native";
 
 import { getTimeZoneLabel } from "../../lib/domain/dubaiTime";
-import { formatAddress, getVenueTypeLabel, joinDetails } from "../../lib/domain/listings";
+import { formatAddress, getVenueTypeLabel } from "../../lib/domain/listings";
 import { hasEnded } from "../../lib/domain/slots";
+import { joinDetails } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
 import { useVenueQuery } from "../../lib/hooks/listings";
 import { useRequireSignIn } from "../../lib/hooks/signIn";

@@ -7,9 +7,9 @@ import { useRedemptionListQuery, useSavingsQuery } from "../../lib/hooks/savings
 import RequireAccount from "../accounts/RequireAccount";
 import EmptyLayout from "../ui/EmptyLayout";
 import LastUpdatedNotice from "../ui/LastUpdatedNotice";
+import NextPageStatus, { fetchNextPageIfIdle } from "../ui/NextPageStatus";
 import PullToRefresh from "../ui/PullToRefresh";
 import RequestFailedLayout from "../ui/RequestFailedLayout";
-import RequestFailedNotice from "../ui/RequestFailedNotice";
 import Screen from "../ui/Screen";
 import ScreenHeader from "../ui/ScreenHeader";
 import SectionTitle from "../ui/SectionTitle";
@@ -26,25 +26,6 @@ function RowSkeletons({ count }) {
   ));
 }
 
-function NextPageStatus({ listQuery }) {
-  if (listQuery.isFetchNextPageError) {
-    return (
-      <RequestFailedNotice
-        error={listQuery.error}
-        onRetry={listQuery.fetchNextPage}
-        busy={listQuery.isFetchingNextPage}
-        className="m-5"
-      />
-    );
-  }
-  if (!listQuery.hasNextPage) return null;
-  return (
-    <SkeletonGroup className="gap-3 px-5 py-2">
-      <RowSkeletons count={1} />
-    </SkeletonGroup>
-  );
-}
-
 function RedemptionList({ savings, listQuery, onRefresh }) {
   const redemptions = listQuery.data;
 
@@ -59,29 +40,27 @@ function RedemptionList({ savings, listQuery, onRefresh }) {
     );
   }
 
-  function loadNextPage() {
-    if (listQuery.hasNextPage && !listQuery.isFetching && !listQuery.isError) {
-      listQuery.fetchNextPage();
-    }
-  }
-
   return (
     <FlashList
       data={redemptions}
       keyExtractor={(redemption) => redemption.id}
       renderItem={renderRedemption}
-      onEndReached={loadNextPage}
+      onEndReached={() => fetchNextPageIfIdle(listQuery)}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       ListHeaderComponent={
         <View className="gap-3 px-5 pt-1">
-          {!listQuery.isFetchNextPageError && <LastUpdatedNotice query={listQuery} />}
+          <LastUpdatedNotice query={listQuery} />
           <View accessible role="group" aria-label={describeSavings(savings)}>
             <SavingsSummary savings={savings} />
           </View>
         </View>
       }
-      ListFooterComponent={<NextPageStatus listQuery={listQuery} />}
+      ListFooterComponent={
+        <View className="px-5 py-2">
+          <NextPageStatus query={listQuery} label="Show earlier savings" />
+        </View>
+      }
     />
   );
 }

@@ -5,8 +5,8 @@ import { View } from "react-native";
 
 import { isTransientError } from "../../lib/api/errors";
 import { formatDate, formatNightAndTime, getNight } from "../../lib/domain/dubaiTime";
-import { joinDetails } from "../../lib/domain/listings";
 import { planFormSchema } from "../../lib/domain/plans";
+import { joinDetails } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
 import { useEventQuery } from "../../lib/hooks/listings";
 import { useCreatePlanMutation } from "../../lib/hooks/plans";

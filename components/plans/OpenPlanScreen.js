@@ -3,19 +3,17 @@ import { useState } from "react";
 import { ScrollView } from "react-native";
 
 import { isTransientError } from "../../lib/api/errors";
-import { joinDetails } from "../../lib/domain/listings";
 import { countVotes, formatSharedNight } from "../../lib/domain/plans";
-import { formatCount } from "../../lib/domain/text";
+import { formatCount, joinDetails } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
 import { useIsOnline } from "../../lib/hooks/network";
 import { useAutomaticJoin, usePlanVoting } from "../../lib/hooks/planVoting";
 import { useRealtimeStatus } from "../../lib/hooks/realtime";
-import ReconnectNotice from "../realtime/ReconnectNotice";
+import LiveQueryNotice from "../realtime/LiveQueryNotice";
 import ActionButton from "../ui/ActionButton";
 import ActionFooter from "../ui/ActionFooter";
 import EmptyLayout from "../ui/EmptyLayout";
 import IconButton from "../ui/IconButton";
-import LastUpdatedNotice from "../ui/LastUpdatedNotice";
 import PullToRefresh from "../ui/PullToRefresh";
 import RequestFailedNotice from "../ui/RequestFailedNotice";
 import Screen from "../ui/Screen";
@@ -79,8 +77,7 @@ export default function OpenPlanScreen({ plan, query }) {
           isLive={isLive}
           onOpenMenu={plan.isMember ? () => setSheetName("menu") : undefined}
         />
-        <LastUpdatedNotice query={query} className="mb-3" />
-        {isCurrent && <ReconnectNotice className="mb-3" />}
+        <LiveQueryNotice query={query} className="mb-3" />
         {hasOptions ? (
           <VoteOptionList
             plan={plan}

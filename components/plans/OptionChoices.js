@@ -1,9 +1,8 @@
 import { View } from "react-native";
 
 import { formatNightAndTime } from "../../lib/domain/dubaiTime";
-import { joinDetails } from "../../lib/domain/listings";
 import { getUnavailableLabel } from "../../lib/domain/plans";
-import { formatCount } from "../../lib/domain/text";
+import { formatCount, joinDetails } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
 import { playSelectionHaptic } from "../../lib/theme/haptics";
 import EventCover from "../events/EventCover";

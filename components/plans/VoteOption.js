@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { formatNightAndTime } from "../../lib/domain/dubaiTime";
-import { formatStartTime, joinDetails } from "../../lib/domain/listings";
+import { formatStartTime } from "../../lib/domain/listings";
 import { getUnavailableLabel } from "../../lib/domain/plans";
-import { formatCount } from "../../lib/domain/text";
+import { formatCount, joinDetails } from "../../lib/domain/text";
 import EventCover from "../events/EventCover";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";

@@ -9,7 +9,9 @@ import NoticeBanner from "./NoticeBanner";
 export default function LastUpdatedNotice({ query, ...bannerProps }) {
   const isOnline = useIsOnline();
   const now = useNow();
-  if (query.data === undefined || (isOnline && !query.isError)) return null;
+  // NextPageStatus reports a failed page.
+  const hasRefetchFailed = query.isError && !query.isFetchNextPageError;
+  if (query.data === undefined || (isOnline && !hasRefetchFailed)) return null;
 
   const isOffline = !isOnline || isNetworkError(query.error);
   return (

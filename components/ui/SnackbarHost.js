@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -38,7 +38,8 @@ function Snackbar({ snackbar, isVisible }) {
   const tone = TONES[snackbar.tone];
   const placementStyle = {
     bottom: Math.max(insets.bottom, FOOTER_PADDING) + BAR_CLEARANCE,
-    pointerEvents: isVisible && snackbar.actionLabel ? "auto" : "none",
+    // A tap must not reach a button that the snackbar covers.
+    pointerEvents: isVisible ? "auto" : "none",
   };
   useAnnouncement(snackbar.message);
 
@@ -49,8 +50,11 @@ function Snackbar({ snackbar, isVisible }) {
 
   return (
     <Animated.View style={[styles.container, placementStyle, transitionStyle]}>
-      <View
+      <Pressable
         role="status"
+        accessible={false}
+        tabIndex={-1}
+        onPress={hideSnackbar}
         className="min-h-13 flex-row items-center gap-2.5 rounded-corner14 bg-foreground px-4 py-1"
         style={shadow}
       >
@@ -65,7 +69,7 @@ function Snackbar({ snackbar, isVisible }) {
             onPress={runAction}
           />
         )}
-      </View>
+      </Pressable>
     </Animated.View>
   );
 }

@@ -131,3 +131,13 @@ test("a snackbar leaves after four seconds", async () => {
 
   expect(screen.queryByText("Link copied.")).toBeNull();
 });
+
+test("a tap dismisses a snackbar", async () => {
+  await renderWithProviders(null);
+  act(() => showSnackbar("Link copied."));
+
+  fireEvent.press(screen.getByText("Link copied."));
+  await advanceTime(180);
+
+  expect(screen.queryByText("Link copied.")).toBeNull();
+});

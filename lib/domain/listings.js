@@ -9,14 +9,10 @@ import {
 } from "./dubaiTime";
 import { getEventKindLabel } from "./eventKinds";
 import { hasEnded, hasStarted, isLive } from "./slots";
-import { formatCount } from "./text";
+import { formatCount, joinDetails } from "./text";
 
 const VENUE_TYPE_LABELS = { restaurant: "Restaurant", bar: "Bar", lounge: "Lounge" };
 const DAY_HOUR_COUNT = 24;
-
-export function joinDetails(...details) {
-  return details.filter(Boolean).join(" · ");
-}
 
 export function getVenueTypeLabel(type) {
   return VENUE_TYPE_LABELS[type];

@@ -32,3 +32,8 @@ export function createTextSchema({ maxLength, requiredMessage }) {
       `Keep this to ${formatCount(maxLength, "character")} or fewer.`,
     );
 }
+
+/** Joins the truthy details into one line: "Lounge · Business Bay". */
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(" · ");
+}

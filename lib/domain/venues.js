@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 
-import { createTextSchema } from "./text";
+import { createTextSchema, joinDetails } from "./text";
 
 export const VENUE_TYPES = [
   { value: "restaurant", label: "Restaurant" },
@@ -34,5 +34,5 @@ export function findCurrentVenue(venues, selectedVenueId) {
 /** "Lounge · Business Bay", or the status of a venue that is not active. */
 export function describeVenue(venue) {
   const typeLabel = VENUE_TYPES.find((type) => type.value === venue.type).label;
-  return STATUS_LABELS[venue.status] ?? [typeLabel, venue.district].filter(Boolean).join(" · ");
+  return STATUS_LABELS[venue.status] ?? joinDetails(typeLabel, venue.district);
 }

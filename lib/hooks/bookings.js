@@ -10,6 +10,7 @@ import { useRealtimeFrame } from "./realtime";
 
 export const REQUEST_COUNTS_KEY = ["bookings", "requestCounts"];
 export const getBookingKey = (bookingId) => ["bookings", "detail", bookingId];
+export const getVenueBookingsKey = (venueId, view) => ["venue", venueId, "bookings", view];
 
 /** Matches the guest's lists and each venue's lists through the `meta` of their queries. */
 export const buildListFilter = (side) => ({
@@ -99,6 +100,15 @@ export function useCreateBookingMutation() {
   });
 }
 
+/** Removes a booking from the venue's cached requests, whose refetch may be slow or fail. */
+function removeCachedRequest(queryClient, { id, venueId }) {
+  const filterPage = (page) => ({ ...page, items: page.items.filter((item) => item.id !== id) });
+  queryClient.setQueryData(
+    getVenueBookingsKey(venueId, "requests"),
+    (data) => data && { ...data, pages: data.pages.map(filterPage) },
+  );
+}
+
 /** mutate({ status, declineReason? }) makes a transition for side ("guest" or "venue"). */
 export function useBookingStatusMutation(bookingId, side) {
   const queryClient = useQueryClient();
@@ -113,7 +123,9 @@ export function useBookingStatusMutation(bookingId, side) {
     mutationFn: (update) => updateBooking(bookingId, update),
     async onSuccess(booking) {
       await queryClient.cancelQueries({ queryKey });
+      await queryClient.cancelQueries(buildListFilter(side));
       queryClient.setQueryData(queryKey, booking);
+      removeCachedRequest(queryClient, booking);
       refreshBookings();
     },
     onError(error) {

@@ -7,12 +7,13 @@ import { callWithDoorToken, useDoorStore } from "../session/door";
 import { useDoorQueueStore } from "../session/doorQueue";
 import { useNow } from "./clock";
 import { ACCOUNT_OFFLINE_OPTIONS, queryClient } from "./queryClient";
+import { refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame, useRealtimeRoom } from "./realtime";
 
 const DOOR_BOOKINGS_KEY = ["doorBookings"];
 
 function refetchDoorBookings() {
-  queryClient.invalidateQueries({ queryKey: DOOR_BOOKINGS_KEY });
+  refreshQueries(queryClient, { queryKey: DOOR_BOOKINGS_KEY });
 }
 
 export function updateCachedDoorBooking(updatedBooking) {

@@ -8,6 +8,7 @@ import { useAdapters } from "./adapters";
 import { useDoorQueue } from "./doorQueue";
 
 const CAMERA_PERMISSION_KEY = ["cameraPermission"];
+const RESCAN_DELAY_MS = 2000;
 
 /** status is "granted", "requestable", "denied", or undefined while it is being read. */
 export function useCameraPermission() {
@@ -38,14 +39,25 @@ export function useCodeVerification() {
   const { results: syncedResults } = useDoorQueue();
   // The camera repeats a code faster than state updates render.
   const isLockedRef = useRef(false);
+  // The previous guest's QR may still be in view, and its next code would redeem the offer again.
+  const dismissedScanRef = useRef(null);
+
+  function isRescan(secretId) {
+    const scan = dismissedScanRef.current;
+    return scan !== null && scan.secretId === secretId && getNow() < scan.ignoredUntil;
+  }
 
   function submitCode(parsedCode) {
-    if (isLockedRef.current) return;
+    if (isLockedRef.current || isRescan(parsedCode?.secretId)) return;
     isLockedRef.current = true;
     mutation.mutate(parsedCode);
   }
 
   function dismissResult() {
+    const { secretId, status } = mutation.data ?? {};
+    if (secretId && status !== "rejected") {
+      dismissedScanRef.current = { secretId, ignoredUntil: getNow() + RESCAN_DELAY_MS };
+    }
     isLockedRef.current = false;
     mutation.reset();
   }

@@ -4,6 +4,7 @@ import { useEffect, useRef } from "react";
 import { fetchVenueResults } from "../api/results";
 import { getNight } from "../domain/dubaiTime";
 import { useNow } from "./clock";
+import { refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame } from "./realtime";
 
 // An offline door device syncs up to 20 redemptions at once; they share one refetch.
@@ -25,8 +26,7 @@ export function useResultsQuery(venueId, days) {
 export function useLiveResults(venueId) {
   const queryClient = useQueryClient();
   const timerRef = useRef(null);
-  const refetchResults = () =>
-    queryClient.invalidateQueries({ queryKey: buildResultsKey(venueId) });
+  const refetchResults = () => refreshQueries(queryClient, { queryKey: buildResultsKey(venueId) });
 
   function scheduleRefetch(frame) {
     if (frame.venueId !== venueId || timerRef.current !== null) return;

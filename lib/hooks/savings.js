@@ -3,14 +3,13 @@ import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-quer
 import { fetchOfferRedemptions, fetchRedemptions, fetchSavings } from "../api/savings";
 import { useIsSignedIn } from "../session/account";
 import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
+import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame } from "./realtime";
-
-const flattenPages = ({ pages }) => pages.flatMap((page) => page.items);
 
 /** Returns the options of a query that is kept offline and refetched after each redemption. */
 function useRedemptionQueryOptions(queryKey) {
   const queryClient = useQueryClient();
-  useRealtimeFrame("redemption", () => queryClient.invalidateQueries({ queryKey }));
+  useRealtimeFrame("redemption", () => refreshQueries(queryClient, { queryKey }));
   return { ...ACCOUNT_OFFLINE_OPTIONS, queryKey, enabled: useIsSignedIn() };
 }
 
@@ -21,11 +20,9 @@ export function useSavingsQuery() {
 /** data is the flat array of the pages loaded so far, newest first. */
 export function useRedemptionListQuery() {
   return useInfiniteQuery({
+    ...PAGED_LIST_OPTIONS,
     ...useRedemptionQueryOptions(["savings", "redemptions"]),
     queryFn: ({ pageParam }) => fetchRedemptions(pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
   });
 }
 

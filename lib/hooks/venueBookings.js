@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-quer
 
 import { fetchRequestCounts, fetchVenueBookings } from "../api/bookings";
 import { MINUTE_MS } from "../domain/dubaiTime";
-import { REQUEST_COUNTS_KEY, useBookingListRefresh } from "./bookings";
+import { getVenueBookingsKey, REQUEST_COUNTS_KEY, useBookingListRefresh } from "./bookings";
 import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame } from "./realtime";
 
@@ -32,7 +32,7 @@ export function useRequestCounts() {
 
 /** @param {"requests" | "confirmed" | "past"} view */
 export function useVenueBookingsQuery(venueId, view) {
-  const queryKey = ["venue", venueId, "bookings", view];
+  const queryKey = getVenueBookingsKey(venueId, view);
   useBookingListRefresh(queryKey);
 
   return useInfiniteQuery({

@@ -79,10 +79,11 @@ export default function EditEventForm({ venue, event }) {
       }
       footer={
         <EventSaveFooter
+          form={form}
           isPublished={isPublished}
           savingStatus={mutation.isPending && (mutation.variables.changes.status ?? event.status)}
           error={mutation.error}
-          onSave={(status) => form.handleSubmit((values) => submitValues(values, status))()}
+          onSave={submitValues}
         />
       }
     >

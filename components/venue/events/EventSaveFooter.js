@@ -1,6 +1,6 @@
 import ActionButton from "../../ui/ActionButton";
 import ActionFooter from "../../ui/ActionFooter";
-import RequestFailedNotice from "../../ui/RequestFailedNotice";
+import SaveFailedNotice from "../SaveFailedNotice";
 
 const DRAFT_BUTTONS = [
   { status: "draft", label: "Save draft", variant: "tonal" },
@@ -8,17 +8,25 @@ const DRAFT_BUTTONS = [
 ];
 const PUBLISHED_BUTTONS = [{ status: "published", label: "Save changes" }];
 
-/** onSave receives the status to save with. savingStatus is that of the pending request, if any. */
-export default function EventSaveFooter({ isPublished = false, savingStatus, error, onSave }) {
+/** Calls onSave(values, status) for a valid form. savingStatus is that of the pending request, if any. */
+export default function EventSaveFooter({
+  form,
+  isPublished = false,
+  savingStatus,
+  error,
+  onSave,
+}) {
   return (
-    <ActionFooter notice={<RequestFailedNotice error={error} />}>
+    <ActionFooter
+      notice={<SaveFailedNotice form={form} timeFields={["startsAt", "endsAt"]} error={error} />}
+    >
       {(isPublished ? PUBLISHED_BUTTONS : DRAFT_BUTTONS).map(({ status, ...button }) => (
         <ActionButton
           key={status}
           {...button}
           busy={savingStatus === status}
           disabled={Boolean(savingStatus) && savingStatus !== status}
-          onPress={() => onSave(status)}
+          onPress={form.handleSubmit((values) => onSave(values, status))}
         />
       ))}
     </ActionFooter>

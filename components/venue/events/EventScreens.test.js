@@ -1,4 +1,5 @@
-import { screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, screen } from "expo-router/testing-library";
 
 import { mockApi } from "../../../dev/testing";
 import {
@@ -73,6 +74,7 @@ describe("a new event", () => {
     await pressControl("Publish");
 
     expect(screen.getByText(fields.endsAt)).toBeVisible();
+    expect(screen.getByText("Check the start and end times.")).toBeVisible();
   });
 
   test("copies a duplicated event and its offers to the next week", async () => {
@@ -140,6 +142,17 @@ describe("an edit", () => {
 });
 
 describe("the list", () => {
+  test("shows the current booking count on returning to it", async () => {
+    await renderList({ bookingCount: 1 });
+    act(() => router.push("/venue/bookings"));
+    const items = [buildManagedEvent({ bookingCount: 2 })];
+    mockApi.onGet(EVENTS_PATH).reply(200, { items, nextCursor: null });
+
+    act(() => router.back());
+
+    expect(await screen.findByText("2 bookings")).toBeOnTheScreen();
+  });
+
   test("publishes a draft", async () => {
     mockApi.onPatch("/events/late-keys").reply(200, buildManagedEvent());
     await renderList({ status: "draft" });

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { getNow } from "../../../lib/api/serverClock";
 import { formatDayAndTime, formatTime, getTimeZoneLabel } from "../../../lib/domain/dubaiTime";
 import { formatDuration, rescheduleEvent } from "../../../lib/domain/eventForm";
+import { joinDetails } from "../../../lib/domain/text";
 import DateTimeField from "../../ui/DateTimeField";
 import FieldMessage from "../../ui/FieldMessage";
 
@@ -12,9 +13,10 @@ export default function EventTimesField({ form }) {
   const { control } = form;
   const [startsAt, endsAt] = useWatch({ control, name: ["startsAt", "endsAt"] });
   const { errors, isSubmitted } = useFormState({ control });
-  const hint = [`Lasts ${formatDuration({ startsAt, endsAt })}`, getTimeZoneLabel(getNow())]
-    .filter(Boolean)
-    .join(" · ");
+  const hint = joinDetails(
+    `Lasts ${formatDuration({ startsAt, endsAt })}`,
+    getTimeZoneLabel(getNow()),
+  );
 
   function changeTimes(change) {
     for (const [name, value] of Object.entries(rescheduleEvent(form.getValues(), change))) {

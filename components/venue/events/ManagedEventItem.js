@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { formatNightAndTime, formatTime } from "../../../lib/domain/dubaiTime";
 import { getEventKindLabel } from "../../../lib/domain/eventKinds";
 import { isLive } from "../../../lib/domain/slots";
-import { formatCount } from "../../../lib/domain/text";
+import { formatCount, joinDetails } from "../../../lib/domain/text";
 import EventCover from "../../events/EventCover";
 import LiveBadge from "../../events/LiveBadge";
 import AppText from "../../ui/AppText";
@@ -25,9 +25,11 @@ function listBadges(event) {
 
 export default function ManagedEventItem({ event, photoUrl, now, onPress, onShowActions }) {
   const times = `${formatNightAndTime(event.startsAt, now)}–${formatTime(event.endsAt)}`;
-  const details = [getEventKindLabel(event.kind), event.seriesId && "Weekly", event.performer]
-    .filter(Boolean)
-    .join(" · ");
+  const details = joinDetails(
+    getEventKindLabel(event.kind),
+    event.seriesId && "Weekly",
+    event.performer,
+  );
   const badges = listBadges(event);
   const liveLabel = event.status === "published" && isLive(event, now) && "Live";
   const labels = [event.title, times, details, liveLabel, ...badges.map(({ label }) => label)];

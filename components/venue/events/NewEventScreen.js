@@ -47,9 +47,10 @@ export default function NewEventScreen({ title = "New event", initialValues }) {
       header={<ScreenHeader title={title} leading="close" fallbackHref="/venue/events" />}
       footer={
         <EventSaveFooter
+          form={form}
           savingStatus={mutation.isPending ? mutation.variables.status : null}
           error={mutation.error}
-          onSave={(status) => form.handleSubmit((values) => createEvent(values, status))()}
+          onSave={createEvent}
         />
       }
     >

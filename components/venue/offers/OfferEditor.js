@@ -8,12 +8,12 @@ import ControlledFormField from "../../ui/ControlledFormField";
 import DateTimeField from "../../ui/DateTimeField";
 import FormScreen from "../../ui/FormScreen";
 import IconButton from "../../ui/IconButton";
-import RequestFailedNotice from "../../ui/RequestFailedNotice";
 import ScreenHeader from "../../ui/ScreenHeader";
 import SettingsGroup from "../../ui/SettingsGroup";
 import SettingsSwitchRow from "../../ui/SettingsSwitchRow";
 import Stepper from "../../ui/Stepper";
 import ControlledChoiceField from "../ControlledChoiceField";
+import SaveFailedNotice from "../SaveFailedNotice";
 import OfferPreview from "./OfferPreview";
 import OfferPriceFields from "./OfferPriceFields";
 
@@ -70,7 +70,9 @@ export default function OfferEditor({
     />
   );
   const footer = (
-    <ActionFooter notice={<RequestFailedNotice error={error} />}>
+    <ActionFooter
+      notice={<SaveFailedNotice form={form} timeFields={["validFrom", "validTo"]} error={error} />}
+    >
       <ActionButton label={saveLabel} busy={isSaving} onPress={form.handleSubmit(onSave)} />
     </ActionFooter>
   );
