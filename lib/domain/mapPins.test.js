@@ -10,15 +10,13 @@ import {
 const HOTEL = { lat: 25.2048, lng: 55.2708 };
 const MARINA = { lat: 25.08, lng: 55.14 };
 
-const listingsArbitrary = fc
-  .array(fc.record({ row: fc.nat(3), column: fc.nat(3) }))
-  .map((cells) =>
-    cells.map(({ row, column }, index) => ({
-      id: `${index}`,
-      lat: 25 + row / 50,
-      lng: 55 + column / 50,
-    })),
-  );
+const listingsArbitrary = fc.array(fc.record({ row: fc.nat(3), column: fc.nat(3) })).map((cells) =>
+  cells.map(({ row, column }, index) => ({
+    id: `${index}`,
+    lat: 25 + row / 50,
+    lng: 55 + column / 50,
+  })),
+);
 
 test("listings a metre apart share a pin", () => {
   const listings = [HOTEL, { ...HOTEL, lat: HOTEL.lat + 0.00001 }, MARINA];
