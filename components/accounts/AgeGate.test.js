@@ -9,8 +9,10 @@ import { createSecureStoreFake } from "../../dev/fakes/secureStore";
 import { WebSocketFake } from "../../dev/fakes/WebSocketFake";
 import { advanceTime, mockApi, renderApp, TEST_NOW } from "../../dev/testing";
 import { pressButton, submitBirthDate } from "../../dev/testing/accounts";
+import { PAIRING } from "../../dev/testing/door";
 import { useAccountStore } from "../../lib/session/account";
 import { useDoorStore } from "../../lib/session/door";
+import { enqueueItem } from "../../lib/session/doorQueue";
 
 const BLOCKED_TITLE = "Sahra is for guests aged 21 and over";
 const ROUTE_URLS = readdirSync("app", { recursive: true })
@@ -131,4 +133,15 @@ test("a reinstall starts signed out and deletes the previous keychain values", a
   expect(useAccountStore.getState().token).toBeNull();
   expect(useDoorStore.getState().doorToken).toBeNull();
   expect([...secureStore.items.keys()]).toEqual([]);
+});
+
+test("passing the gate again keeps the pairing of a phone with unsent scans", async () => {
+  await enqueueItem({ type: "scan", id: "scan-1", venueId: PAIRING.venueId });
+  const doorState = JSON.stringify({ pairing: PAIRING, doorToken: null });
+  const secureStore = createSecureStoreFake({ "sahra.door.v1": doorState });
+  await renderFreshInstall({ adapters: { secureStore } });
+
+  await submitBirthDate("14/03/1994");
+
+  expect(useDoorStore.getState().pairing).toEqual(PAIRING);
 });

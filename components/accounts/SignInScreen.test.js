@@ -16,6 +16,7 @@ import {
 import { useAccountStore } from "../../lib/session/account";
 import { confirmAge, useAgeStore } from "../../lib/session/age";
 import { saveDestination } from "../../lib/session/destination";
+import { DOOR_QUEUE_KEY, enqueueItem } from "../../lib/session/doorQueue";
 import SignInScreen from "./SignInScreen";
 
 async function renderEmailStep() {
@@ -185,6 +186,16 @@ test("the server's under_age refusal blocks the app and erases its storage", asy
     isBlocked: true,
   });
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test("the under_age refusal keeps the unsent scans of a door phone", async () => {
+  await enqueueItem({ type: "scan", id: "scan-1" });
+  await renderSignUpStep();
+  mockApi.onPost("/auth/verify").reply(403, buildRefusal("under_age"));
+
+  await pressButton("Create my account");
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([DOOR_QUEUE_KEY]);
 });
 
 test("a manager continues only after the second factor", async () => {

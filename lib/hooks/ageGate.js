@@ -4,6 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { getNow } from "../api/serverClock";
 import { isOfAge } from "../domain/age";
 import { blockUnderAge, confirmAge } from "../session/age";
+import { DOOR_QUEUE_KEY } from "../session/doorQueue";
 import { clearPreviousInstall } from "../session/restore";
 import { useAdapters } from "./adapters";
 import { queryClient } from "./queryClient";
@@ -21,11 +22,15 @@ export function useAgeCheckMutation() {
   });
 }
 
-/** Follows the server's under_age refusal: shows the blocked screen and erases the phone's data. */
+/**
+ * Follows the server's under_age refusal: shows the blocked screen and erases the phone's data,
+ * except the door queue, which is the only copy of a venue's unsent scans.
+ */
 export async function blockAndEraseData(adapters) {
   blockUnderAge();
   await queryClient.cancelQueries();
   await clearAccountData(adapters);
   queryClient.clear();
-  await AsyncStorage.clear();
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key !== DOOR_QUEUE_KEY));
 }

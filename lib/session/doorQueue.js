@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+export const DOOR_QUEUE_KEY = "sahra.doorQueue";
+
 /**
  * @typedef {object} QueueItem A scan or an arrival that has no result from the server yet.
  * @property {"scan" | "arrival"} type
@@ -24,7 +26,7 @@ function deferRestoredItems(storedState, initialState) {
 /** items are oldest first. results are settled items that staff have not cleared yet. */
 export const useDoorQueueStore = create(
   persist(() => ({ items: [], results: [] }), {
-    name: "sahra.doorQueue",
+    name: DOOR_QUEUE_KEY,
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     merge: deferRestoredItems,
@@ -37,7 +39,7 @@ export async function restoreDoorQueue() {
   const { hasHydrated, rehydrate } = useDoorQueueStore.persist;
   if (!hasHydrated()) await rehydrate();
   // rehydrate never rejects, and the next write would replace the items that it failed to read.
-  if (!hasHydrated()) throw new Error("AsyncStorage key sahra.doorQueue could not be read");
+  if (!hasHydrated()) throw new Error(`AsyncStorage key ${DOOR_QUEUE_KEY} could not be read`);
 }
 
 // Each of these functions resolves once the change is stored.

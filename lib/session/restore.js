@@ -2,6 +2,7 @@ import { restoreClock } from "../api/serverClock";
 import { clearAccount, restoreAccount } from "./account";
 import { restoreAge, useAgeStore } from "./age";
 import { clearDoorStorage, restoreDoorMode } from "./door";
+import { restoreDoorQueue, useDoorQueueStore } from "./doorQueue";
 import { restoreVenueMode } from "./venueMode";
 
 /**
@@ -22,5 +23,8 @@ export async function restoreSession(secureStore) {
 
 /** Deletes what a previous install left in the keychain. Call it before ageConfirmedAt is stored. */
 export async function clearPreviousInstall(secureStore) {
-  await Promise.all([clearAccount(secureStore), clearDoorStorage(secureStore)]);
+  await Promise.all([clearAccount(secureStore), restoreDoorQueue()]);
+  // The queue does not outlive a reinstall, so a pairing with queued items belongs to this install.
+  const hasQueuedItems = useDoorQueueStore.getState().items.length > 0;
+  await (hasQueuedItems ? restoreDoorMode(secureStore) : clearDoorStorage(secureStore));
 }
