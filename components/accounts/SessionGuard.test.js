@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { redirectSystemPath } from "../../app/+native-intent";
-import { advanceTime, mockApi, renderApp, setOnline } from "../../dev/testing";
+import { advanceTime, mockApi, renderApp, setAppState, setOnline } from "../../dev/testing";
 import {
   buildProfile,
   buildRefusal,
@@ -43,6 +43,16 @@ async function enterDoorMode() {
   act(() => useDoorStore.setState({ doorToken: "door_token" }));
   await advanceTime();
 }
+
+test("a session that expired in the background opens sign-in in the foreground", async () => {
+  await renderSignedInProfile();
+  await setAppState("background");
+  mockApi.onGet("/me").reply(401, buildRefusal("not_signed_in"));
+
+  await setAppState("active");
+
+  expect(screen).toHavePathname("/sign-in");
+});
 
 test("a revoked session leads to sign-in and back", async () => {
   await renderSignedInProfile();

@@ -1,9 +1,10 @@
-import { onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
 import AppProviders from "../../components/root/AppProviders";
 import SnackbarHost from "../../components/ui/SnackbarHost";
+import { subscribeToFocus } from "../../lib/hooks/appState";
 import { useRealtimeConnection } from "../../lib/hooks/realtime";
 import { queryClient } from "../../lib/hooks/queryClient";
 import { saveAccount } from "../../lib/session/account";
@@ -36,6 +37,9 @@ beforeEach(() => {
     if (eventName === "change") appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+  // focusManager subscribed at import, before the mock above recorded listeners.
+  focusManager.setEventListener(subscribeToFocus);
+  focusManager.setFocused(true);
 });
 
 /** Runs due timers and pending promise callbacks, after advancing the clock by elapsedMs. */

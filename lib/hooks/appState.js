@@ -10,6 +10,10 @@ export function subscribeToAppState(listener) {
   return () => subscription.remove();
 }
 
+export function subscribeToFocus(setIsFocused) {
+  return subscribeToAppState(() => setIsFocused(isAppActive()));
+}
+
 export function useIsAppActive() {
   return useSyncExternalStore(subscribeToAppState, isAppActive);
 }

@@ -5,16 +5,14 @@ import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query"
 import { DAY_MS } from "../domain/dubaiTime";
 import { useAccountStore } from "../session/account";
 import { useDoorStore } from "../session/door";
-import { isAppActive, subscribeToAppState } from "./appState";
+import { subscribeToFocus } from "./appState";
 import { subscribeToConnectivity } from "./network";
 
 // Increment when the shape of a persisted response changes; older entries are then refetched.
 const CACHE_VERSION = "1";
 
 onlineManager.setEventListener(subscribeToConnectivity);
-focusManager.setEventListener((setIsFocused) =>
-  subscribeToAppState(() => setIsFocused(isAppActive())),
-);
+focusManager.setEventListener(subscribeToFocus);
 
 export const queryClient = new QueryClient({
   defaultOptions: {
