@@ -45,7 +45,7 @@ export default function NotificationSettings({ profile, onChange }) {
           }
         />
       </SettingsGroup>
-      {permission?.status === "denied" && (
+      {permission && permission.status !== "granted" && (
         <NoticeBanner
           tone="warning"
           icon="notifications-off-outline"

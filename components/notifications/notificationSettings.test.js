@@ -39,6 +39,14 @@ describe("NotificationSettings", () => {
     expect(notifications.openSettings).toHaveBeenCalled();
   });
 
+  test("a permission that was never requested can be turned on", async () => {
+    const notifications = await renderWithPermission(settings, "undetermined");
+
+    await pressButton("Turn on");
+
+    expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   test("the notice disappears on returning from the settings with permission", async () => {
     const notifications = await renderWithPermission(settings, "denied");
     await screen.findByText("Notifications are off");

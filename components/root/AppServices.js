@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { useAdapters } from "../../lib/hooks/adapters";
@@ -17,9 +18,13 @@ export default function AppServices() {
   const isSignedIn = useIsSignedIn();
   const isDoorMode = useDoorStore((state) => Boolean(state.doorToken));
   const requireSignIn = useRequireSignIn();
-  const handleTap = useEffectEvent((url) => {
-    if (!isDoorMode) requireSignIn(url);
-  });
+  const pathname = usePathname();
+
+  // A second copy of the visible screen would make Back appear to do nothing.
+  function openUrl(url) {
+    if (!isDoorMode && url !== pathname) requireSignIn(url);
+  }
+  const handleTap = useEffectEvent(openUrl);
 
   useRealtimeConnection();
   useEffect(() => notifications.subscribeToTaps((url) => handleTap(url)), [notifications]);
@@ -27,5 +32,5 @@ export default function AppServices() {
     removeExpiredQueries();
   }, []);
 
-  return isSignedIn && !isDoorMode && <AccountNotifications onOpenUrl={requireSignIn} />;
+  return isSignedIn && !isDoorMode && <AccountNotifications onOpenUrl={openUrl} />;
 }

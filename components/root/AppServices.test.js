@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { createNotificationsFake } from "../../dev/fakes/notifications";
@@ -57,6 +58,15 @@ test("a tap that launched the app opens its booking", async () => {
   await launchApp({ launchUrl: BOOKING_URL });
 
   expect(screen).toHavePathname(BOOKING_URL);
+});
+
+test("a tap for the booking on screen does not open it a second time", async () => {
+  const notifications = await launchApp({ launchUrl: BOOKING_URL });
+
+  act(() => notifications.tap(BOOKING_URL));
+  act(() => router.back());
+
+  expect(screen).toHavePathname("/");
 });
 
 test("a tap while signed out opens sign-in", async () => {
