@@ -44,7 +44,8 @@ export default function BookingForm({
   linkedEvent,
   venueEvents,
   initialPartySize,
-  onCreated,
+  isForPlan,
+  onBooked,
 }) {
   const now = useNow();
   const scrollRef = useRef(null);
@@ -61,11 +62,14 @@ export default function BookingForm({
     selectEventForNight({ event: linkedEvent, venueEvents, night: eventNight });
   const event = getEvent(night);
 
+  function leaveWithBooking(booking) {
+    allowLeaving();
+    onBooked(booking);
+  }
+
   const callbacks = {
     onSuccess({ booking }) {
-      if (!booking) return;
-      allowLeaving();
-      onCreated(booking);
+      if (booking) leaveWithBooking(booking);
     },
     onError(error) {
       const fields = getFieldErrors(error);
@@ -146,6 +150,7 @@ export default function BookingForm({
         onConfirm={() =>
           mutation.mutate({ ...mutation.variables, isRepeatConfirmed: true }, callbacks)
         }
+        onUseForPlan={isForPlan ? leaveWithBooking : undefined}
         onClose={mutation.reset}
       />
       {guardSheet}

@@ -74,7 +74,8 @@ export default function BookingFormScreen({ venueId, eventId, partySize, planTok
       linkedEvent={eventQuery.data}
       venueEvents={venueQuery.data?.events ?? []}
       initialPartySize={parsePartySize(partySize)}
-      onCreated={openBooking}
+      isForPlan={Boolean(planToken)}
+      onBooked={openBooking}
     />
   );
 }

@@ -152,3 +152,14 @@ test("a booking made from a plan is linked to it", async () => {
 
   expect(JSON.parse(mockApi.history.put[0].data)).toEqual({ bookingId: "booking-1" });
 });
+
+test("a plan can take the booking that the guest already has that night", async () => {
+  mockApi.onPut("/plans/share-token/booking").reply(200, { shareToken: "share-token" });
+  await renderForm({ planToken: "share-token" }, [buildBooking({ id: "booking-7" })]);
+  await submitForm();
+
+  await pressControl("button", "Use that booking for the plan");
+
+  expect(JSON.parse(mockApi.history.put[0].data)).toEqual({ bookingId: "booking-7" });
+  expect(listRequests()).toEqual([]);
+});

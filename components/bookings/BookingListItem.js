@@ -46,7 +46,7 @@ export default function BookingListItem({ booking }) {
       <EventCover event={getBookingCover(booking)} size={60} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2.5 gap-y-0.5">
-          <AppText variant="item" numberOfLines={1} className="min-w-24 flex-1">
+          <AppText variant="item" numberOfLines={2} className="min-w-24 flex-1">
             {venue.name}
           </AppText>
           {savingsLabel ? (

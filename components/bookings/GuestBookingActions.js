@@ -2,10 +2,14 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { buildRebookingHref } from "../../lib/domain/bookingForm";
 import { formatSavings } from "../../lib/domain/bookingLabels";
 import { describeNotice, getDisplayStatus, isBookingOpen } from "../../lib/domain/bookingStatus";
 import { formatNightAndTime } from "../../lib/domain/dubaiTime";
 import { useBookingStatusMutation } from "../../lib/hooks/bookings";
+import { useEventQuery } from "../../lib/hooks/listings";
+import { usePlanListQuery } from "../../lib/hooks/plans";
+import { hasDetail } from "../events/DetailFallback";
 import ActionButton from "../ui/ActionButton";
 import AppText from "../ui/AppText";
 import ConfirmationSheet from "../ui/ConfirmationSheet";
@@ -22,6 +26,23 @@ function ActionRow({ prompt, ...linkProps }) {
       </AppText>
       <LinkButton {...linkProps} />
     </View>
+  );
+}
+
+function RebookRow({ booking, now }) {
+  const eventQuery = useEventQuery(booking.eventId);
+  const event = hasDetail(eventQuery) ? eventQuery.data : undefined;
+  const closedPlans = usePlanListQuery("closed").data;
+  const plan = closedPlans?.find((closedPlan) => closedPlan.booking?.id === booking.id);
+
+  return (
+    <ActionRow
+      prompt={formatSavings(booking) ?? "Another time?"}
+      label="Book again"
+      onPress={() =>
+        router.push(buildRebookingHref(booking, { event, planToken: plan?.shareToken, now }))
+      }
+    />
   );
 }
 
@@ -63,11 +84,7 @@ export default function GuestBookingActions({ booking, now }) {
         <RequestFailedNotice error={mutation.error} onRetry={cancelBooking} />
       )}
       {canRebook && booking.notice !== "venue_suspended" && (
-        <ActionRow
-          prompt={formatSavings(booking) ?? "Another time?"}
-          label="Book again"
-          onPress={() => router.push(`/booking/new?venueId=${venue.id}&partySize=${partySize}`)}
-        />
+        <RebookRow booking={booking} now={now} />
       )}
       {isOpen && !notice && (
         <ActionRow

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { advanceTime, emitFrame, mockApi, renderWithProviders } from "../../dev/testing";
-import { BOOKING_ID, buildBooking, buildPage } from "../../dev/testing/bookings";
+import { BOOKED_EVENT, BOOKING_ID, buildBooking, buildPage } from "../../dev/testing/bookings";
+import { buildClosedPlan, PLAN_TOKEN } from "../../dev/testing/plans";
 import GuestBookingScreen from "./GuestBookingScreen";
 
 const PATH = `/bookings/${BOOKING_ID}`;
@@ -88,4 +89,30 @@ test("another account's booking reads as not found", async () => {
   await renderBooking();
 
   expect(await screen.findByRole("heading", { name: "Booking not found" })).toBeOnTheScreen();
+});
+
+describe("Book again", () => {
+  async function bookAgain() {
+    const plan = buildClosedPlan({ booking: { id: BOOKING_ID } });
+    mockApi.onGet("/plans").reply(200, buildPage([plan]));
+    await renderBooking(buildBooking({ status: "declined" }));
+    await advanceTime(100);
+    await pressButton("Book again");
+  }
+
+  test("keeps the event and the plan", async () => {
+    mockApi.onGet("/events/event-1").reply(200, BOOKED_EVENT);
+
+    await bookAgain();
+
+    expect(screen.getSearchParams()).toMatchObject({ eventId: "event-1", planToken: PLAN_TOKEN });
+  });
+
+  test("names only the venue after the event was cancelled", async () => {
+    mockApi.onGet("/events/event-1").reply(410, { code: "event_cancelled" });
+
+    await bookAgain();
+
+    expect(screen).toHavePathnameWithParams("/booking/new?venueId=venue-1&partySize=4");
+  });
 });

@@ -8,11 +8,15 @@ function describeExistingBooking({ status, partySize, time }) {
   return `You already have ${table} for ${partySize} at ${time} that night. To change it, message the venue from that booking.`;
 }
 
-/** Asks before a second request at the venue and on the night of `existingBooking`. */
-export default function RepeatRequestSheet({ existingBooking, onConfirm, onClose }) {
+/**
+ * Asks before a second request at the venue and on the night of `existingBooking`.
+ * onUseForPlan(existingBooking) is given when the table is for a plan.
+ */
+export default function RepeatRequestSheet({ existingBooking, onConfirm, onUseForPlan, onClose }) {
   function openExistingBooking() {
     onClose();
-    router.push(`/booking/${existingBooking.id}`);
+    if (onUseForPlan) onUseForPlan(existingBooking);
+    else router.push(`/booking/${existingBooking.id}`);
   }
 
   return (
@@ -26,7 +30,7 @@ export default function RepeatRequestSheet({ existingBooking, onConfirm, onClose
       onClose={onClose}
     >
       <LinkButton
-        label="Open that booking"
+        label={onUseForPlan ? "Use that booking for the plan" : "Open that booking"}
         className="-my-2 self-start"
         onPress={openExistingBooking}
       />

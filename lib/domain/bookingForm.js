@@ -2,6 +2,7 @@ import { z } from "zod/v3";
 
 import { getBookingTimeError, isEventOnNight } from "./bookingTimes";
 import { getDubaiDate, toNightInstant } from "./dubaiTime";
+import { hasEnded } from "./slots";
 import { createTextSchema, normalizeDigits } from "./text";
 
 export const MIN_PARTY_SIZE = 1;
@@ -48,4 +49,14 @@ export function buildBookingRequest({ night, time, partySize, note }, { venueId,
     partySize,
     note,
   };
+}
+
+/** Returns the form's route for booking again. Until its event ends, the event and plan carry over. */
+export function buildRebookingHref({ venueId, partySize }, { event, planToken, now }) {
+  const params = { venueId, partySize };
+  if (event && !hasEnded(event, now)) {
+    params.eventId = event.id;
+    if (planToken) params.planToken = planToken;
+  }
+  return { pathname: "/booking/new", params };
 }

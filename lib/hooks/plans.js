@@ -5,9 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import { useIsFocused } from "expo-router";
-import { useRef } from "react";
 
 import { getRefusalCode } from "../api/errors";
 import {
@@ -28,6 +26,7 @@ import { useIsSignedIn } from "../session/account";
 import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
 import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame, useRealtimeRoom } from "./realtime";
+import { useRequestIds } from "./requestIds";
 
 const POLL_INTERVAL_MS = 5000;
 const LIST_KEY = ["plans", "list"];
@@ -71,6 +70,9 @@ export function usePlanQuery(token) {
 
   useRealtimeRoom("plan", query.data?.isMember ? planId : null, refreshPlan);
   useRealtimeFrame("plan.changed", (frame) => frame.planId === planId && refreshPlan());
+  useRealtimeFrame("booking.status", (frame) => {
+    if (frame.bookingId === query.data?.booking?.id) refreshPlan();
+  });
   useRealtimeFrame("plan.counts", (frame) => {
     if (frame.planId !== planId) return;
     queryClient.setQueryData(queryKey, (plan) => plan && applyCounts(plan, frame));
@@ -101,13 +103,8 @@ function usePlanMutation(mutationFn) {
 
 /** mutate({ title, eventIds }) */
 export function useCreatePlanMutation() {
-  // A retry of the same request reuses its id, so a lost response cannot cause a second plan.
-  const idsByRequest = useRef({});
-
-  return usePlanMutation((request) => {
-    const id = (idsByRequest.current[JSON.stringify(request)] ??= randomUUID());
-    return createPlan({ id, ...request });
-  });
+  const getRequestId = useRequestIds();
+  return usePlanMutation((request) => createPlan({ id: getRequestId(request), ...request }));
 }
 
 export const useRenamePlanMutation = () => usePlanMutation(renamePlan);
