@@ -12,7 +12,9 @@ export const locationAdapter = {
   async getAccess() {
     const { state } = await navigator.permissions.query({ name: "geolocation" });
     const permission = state === "prompt" && wasPromptRefused ? "denied" : PERMISSIONS[state];
-    return { permission, areServicesEnabled: true, isApproximate: false };
+    const access = { permission, areServicesEnabled: true, isApproximate: false };
+    // A browser has neither a services switch nor approximate location, so tests supply them.
+    return { ...access, ...window.previewConfig?.locationAccess };
   },
 
   async requestPermission() {

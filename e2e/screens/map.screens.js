@@ -51,6 +51,25 @@ test.describe("with location", () => {
     await captureMap(page, "map-long-text");
   });
 
+  for (const [screenName, locationAccess, noticeTitle] of [
+    ["map-approximate", { isApproximate: true }, "Approximate location"],
+    ["map-services-off", { areServicesEnabled: false }, "Location services are off"],
+    ["map-denied", { permission: "denied" }, "Location is off"],
+  ]) {
+    test(screenName, async ({ page, openApp }) => {
+      await openApp("/map", { previewConfig: { locationAccess } });
+      await expect(page.getByText(noticeTitle)).toBeVisible();
+      await captureMap(page, screenName);
+    });
+  }
+
+  test("map without a position fix", async ({ page, openApp }) => {
+    await page.context().setGeolocation(null);
+    await openApp("/map");
+    await expect(page.getByText(/^We can.t find you/)).toBeVisible();
+    await captureMap(page, "map-no-fix");
+  });
+
   test("map unavailable", async ({ page, openApp }) => {
     await disableWebGl(page);
     await openApp("/map");
