@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { memo } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import {
   describeListing,
@@ -18,6 +18,8 @@ import LiveBadge from "./LiveBadge";
 import OfferBadge from "./OfferBadge";
 
 const COVER_SIZE = 92;
+const SMALL_COVER_SIZE = 64;
+const FULL_COVER_MIN_WIDTH = 360;
 
 /**
  * A listing as a row. showsNight is for lists that mix nights without headings, and
@@ -33,6 +35,7 @@ export default memo(function EventListItem({
   ...pressableProps
 }) {
   const offerTitle = getOfferTitle(listing, now);
+  const isNarrow = useWindowDimensions().width < FULL_COVER_MIN_WIDTH;
 
   return (
     <PressableScale
@@ -41,7 +44,7 @@ export default memo(function EventListItem({
       className={`flex-row items-center gap-3.5 ${className}`}
       {...pressableProps}
     >
-      <EventCover event={listing} size={COVER_SIZE}>
+      <EventCover event={listing} size={trailing && isNarrow ? SMALL_COVER_SIZE : COVER_SIZE}>
         {isLive(listing, now) && <LiveBadge className="m-1.5" />}
       </EventCover>
       <View className="flex-1">

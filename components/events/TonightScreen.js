@@ -11,6 +11,7 @@ import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
 import EmptyListings from "./EmptyListings";
+import { useEmptySlotAction } from "./emptySlot";
 import ListingFilters from "./ListingFilters";
 import ListingResults from "./ListingResults";
 import NightPickerSheet from "./NightPickerSheet";
@@ -31,31 +32,6 @@ function TonightHeader({ now, onOpenCalendar }) {
   );
 }
 
-function EmptySlot({ slot, kinds, onOpenCalendar }) {
-  const { selectSlot, clearKinds } = useListingFilterStore();
-  const weekendAction = { actionLabel: "See the weekend", onAction: () => selectSlot("weekend") };
-  const isBrunchOnly = kinds.length === 1 && kinds[0] === "brunch";
-
-  function getSuggestion() {
-    if (isBrunchOnly && slot !== "weekend") {
-      return { message: "Brunches are mostly a weekend thing.", ...weekendAction };
-    }
-    if (kinds.length > 0) {
-      const message = "There may be more under the other kinds of night.";
-      return { message, actionLabel: "Show every kind", onAction: clearKinds };
-    }
-    if (slot === "live") {
-      const message = "Nothing is on at this moment.";
-      return { message, actionLabel: "See tonight", onAction: () => selectSlot("tonight") };
-    }
-    const message = "Venues add nights all week.";
-    if (slot === "tonight") return { message, ...weekendAction };
-    return { message, actionLabel: "Pick another night", onAction: onOpenCalendar };
-  }
-
-  return <EmptyListings kinds={kinds} {...getSuggestion()} />;
-}
-
 export default function TonightScreen() {
   const { listings, query, now, slot, kinds } = useFilteredListings();
   const selectSlot = useListingFilterStore((state) => state.selectSlot);
@@ -64,6 +40,10 @@ export default function TonightScreen() {
   useSlotPrefetch("weekend");
 
   const openCalendar = () => setIsCalendarOpen(true);
+  const emptySlotAction = useEmptySlotAction({
+    actionLabel: "Pick another night",
+    onAction: openCalendar,
+  });
 
   function openNight(night) {
     setIsCalendarOpen(false);
@@ -85,7 +65,7 @@ export default function TonightScreen() {
         filterKey={[slot, ...kinds].join()}
         hasRail={slot === "tonight"}
         onSeeAllLive={() => selectSlot("live")}
-        emptyState={<EmptySlot slot={slot} kinds={kinds} onOpenCalendar={openCalendar} />}
+        emptyState={<EmptyListings kinds={kinds} {...emptySlotAction} />}
       />
       <NightPickerSheet
         visible={isCalendarOpen}

@@ -1,13 +1,13 @@
 import { FlatList, View } from "react-native";
 
 import { useIsOnline } from "../../lib/hooks/network";
+import { useEmptySlotAction } from "../events/emptySlot";
 import EmptyLayout from "../ui/EmptyLayout";
 import NoticeBanner from "../ui/NoticeBanner";
 import PullToRefresh from "../ui/PullToRefresh";
 import RequestFailedLayout from "../ui/RequestFailedLayout";
 import SkeletonBlock from "../ui/SkeletonBlock";
 import SkeletonGroup from "../ui/SkeletonGroup";
-import { useEmptySlotAction } from "./emptySlot";
 import LocationNotice from "./LocationNotice";
 import MapEventCard from "./MapEventCard";
 

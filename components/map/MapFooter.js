@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { getErrorMessage, isNetworkError } from "../../lib/api/errors";
 import { formatCount } from "../../lib/domain/text";
+import { useEmptySlotAction } from "../events/emptySlot";
 import SkeletonBlock from "../ui/SkeletonBlock";
 import SkeletonGroup from "../ui/SkeletonGroup";
-import { useEmptySlotAction } from "./emptySlot";
 import LocationNotice, { hasLocationNotice } from "./LocationNotice";
 import MapEventPager from "./MapEventPager";
 import MapMessageCard from "./MapMessageCard";

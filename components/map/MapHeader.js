@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePalette } from "../../lib/theme/palette";
 import ListingFilters from "../events/ListingFilters";
+import TimeZoneNote from "../events/TimeZoneNote";
 import LastUpdatedNotice from "../ui/LastUpdatedNotice";
 import StyledGradient from "../ui/StyledGradient";
 
@@ -22,6 +23,7 @@ export default function MapHeader({ query, isOverMap, onLayout }) {
         />
       )}
       <ListingFilters isFloating={isOverMap} />
+      <TimeZoneNote className="mx-5 mt-1 self-start" />
       <LastUpdatedNotice query={query} floating={isOverMap} className="mx-5 mt-2" />
     </View>
   );

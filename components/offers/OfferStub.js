@@ -1,5 +1,7 @@
 import { View } from "react-native";
 
+import { getTimeZoneLabel } from "../../lib/domain/dubaiTime";
+import { joinDetails } from "../../lib/domain/listings";
 import { formatOfferValidity } from "../../lib/domain/offerValidity";
 import EventCover from "../events/EventCover";
 import AppText from "../ui/AppText";
@@ -26,7 +28,7 @@ export default function OfferStub({ offer, cover, now }) {
           {offer.venue.name}
         </AppText>
         <AppText variant="detail" color="inkMuted">
-          {validity === "ended" ? "Ended" : `Valid ${validity}`}
+          {joinDetails(validity === "ended" ? "Ended" : `Valid ${validity}`, getTimeZoneLabel(now))}
         </AppText>
       </View>
       <EventCover event={cover} size={coverSize} />

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import Animated, { FadeIn } from "react-native-reanimated";
 
@@ -13,20 +13,21 @@ import CountdownRing from "./CountdownRing";
 import { useTicketColor, useTicketWidth } from "./ticketStyle";
 
 const QR_SIZE = 224;
-
+// On a short screen a smaller QR keeps the code and the countdown in view.
+const SMALL_QR_SIZE = 165;
+const FULL_QR_MIN_HEIGHT = 700;
 // The QR has 33 modules a side, and a scanner needs a blank margin of four.
-const QUIET_ZONE = Math.ceil((4 * QR_SIZE) / 33);
-const QR_FRAME_STYLE = { width: QR_SIZE, height: QR_SIZE, margin: QUIET_ZONE };
+const QUIET_ZONE_RATIO = 4 / 33;
 const MAX_CODE_FONT_SIZE = 56;
 // The width of the widest code, "WWWWWW", with its letter spacing and margins.
 const WIDEST_CODE_EM = 6.6;
 const CODE_FADE = FadeIn.duration(120);
 
-const OfferQr = memo(function OfferQr({ text }) {
+const OfferQr = memo(function OfferQr({ text, size }) {
   return (
     <QRCode
       value={text}
-      size={QR_SIZE}
+      size={size}
       color={PALETTES.light.ink}
       backgroundColor={useTicketColor()}
     />
@@ -37,12 +38,18 @@ const OfferQr = memo(function OfferQr({ text }) {
 export default function RotatingCode({ offerSecret }) {
   const { code, codeWindow, secondCount } = useOfferCode(offerSecret);
   const fontSize = Math.min(MAX_CODE_FONT_SIZE, useTicketWidth() / WIDEST_CODE_EM);
+  const qrSize = useWindowDimensions().height < FULL_QR_MIN_HEIGHT ? SMALL_QR_SIZE : QR_SIZE;
+  const qrFrameStyle = {
+    width: qrSize,
+    height: qrSize,
+    margin: Math.ceil(qrSize * QUIET_ZONE_RATIO),
+  };
   useRaisedBrightness();
 
   return (
     <View className="items-center pb-6 pt-2">
-      <View accessible role="img" aria-label="QR code for staff to scan" style={QR_FRAME_STYLE}>
-        {code && <OfferQr text={buildQrText(offerSecret.id, code)} />}
+      <View accessible role="img" aria-label="QR code for staff to scan" style={qrFrameStyle}>
+        {code && <OfferQr text={buildQrText(offerSecret.id, code)} size={qrSize} />}
       </View>
       <View className="min-h-[60px]">
         {code && (

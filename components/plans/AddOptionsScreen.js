@@ -6,9 +6,11 @@ import { ScrollView, View } from "react-native";
 import { getNight } from "../../lib/domain/dubaiTime";
 import { getUnavailableLabel, MAX_OPTION_COUNT } from "../../lib/domain/plans";
 import { useNow } from "../../lib/hooks/clock";
+import { toggleKind } from "../../lib/hooks/listingFilters";
 import { useNightListings } from "../../lib/hooks/listings";
 import { usePlanQuery } from "../../lib/hooks/plans";
 import KindFilter from "../events/KindFilter";
+import TimeZoneNote from "../events/TimeZoneNote";
 import ActionButton from "../ui/ActionButton";
 import ActionFooter from "../ui/ActionFooter";
 import EmptyLayout from "../ui/EmptyLayout";
@@ -74,17 +76,14 @@ function OptionBrowser({ plan }) {
   const [night, setNight] = useState(() => getInitialNight(plan, now));
   const [kinds, setKinds] = useState([]);
 
-  function toggleKind(kind) {
-    setKinds(kinds.includes(kind) ? kinds.filter((other) => other !== kind) : [...kinds, kind]);
-  }
-
   return (
     <Screen>
       <ScreenHeader title="Add nights" leading="close" onLeadingPress={goBack} />
       <View className="gap-1.5 pb-1.5">
         <NightSelector night={night} now={now} onChange={setNight} />
-        <KindFilter kinds={kinds} onToggle={toggleKind} />
+        <KindFilter kinds={kinds} onToggle={(kind) => setKinds(toggleKind(kinds, kind))} />
       </View>
+      <TimeZoneNote className="mx-5 mb-1 self-start" />
       <View className="flex-1">
         <CandidateList key={night} plan={plan} night={night} kinds={kinds} />
       </View>

@@ -82,7 +82,7 @@ export default function ClosedPlanScreen({ plan, query }) {
             className="mt-4"
           />
         )}
-        {winner && <FinalVotes plan={plan} />}
+        {winner && <FinalVotes plan={plan} now={now} />}
       </ScrollView>
       <ActionFooter>
         <NextStepButton plan={plan} canAttend={canAttend} />

@@ -1,14 +1,16 @@
 import { View } from "react-native";
 
-import { countVotes, rankOptions } from "../../lib/domain/plans";
+import { formatNightAndTime } from "../../lib/domain/dubaiTime";
+import { countVotes, formatSharedNight, rankOptions } from "../../lib/domain/plans";
 import { formatCount } from "../../lib/domain/text";
 import EventCover from "../events/EventCover";
 import AppText from "../ui/AppText";
 import SectionTitle from "../ui/SectionTitle";
 import VoteBar from "./VoteBar";
 
-export default function FinalVotes({ plan }) {
+export default function FinalVotes({ plan, now }) {
   const totalCount = countVotes(plan);
+  const showsNight = formatSharedNight(plan, now) === null;
 
   function renderOption({ id, event, voteCount }) {
     return (
@@ -23,6 +25,11 @@ export default function FinalVotes({ plan }) {
               {formatCount(voteCount, "vote")}
             </AppText>
           </View>
+          {showsNight && (
+            <AppText variant="detail" color="foregroundMuted" className="-mt-1.5">
+              {formatNightAndTime(event.startsAt, now)}
+            </AppText>
+          )}
           <VoteBar
             voteCount={voteCount}
             totalCount={totalCount}

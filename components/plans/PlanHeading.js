@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import TimeZoneNote from "../events/TimeZoneNote";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";
@@ -20,6 +21,7 @@ export default function PlanHeading({ title, status, isLive = false, icon, onOpe
         <AppText variant="label" className="flex-1">
           {status}
         </AppText>
+        <TimeZoneNote />
         {onOpenMenu && (
           <IconButton
             variant="plain"

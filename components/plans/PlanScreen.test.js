@@ -30,6 +30,19 @@ function listBodies(suffix) {
   return requests.map(({ data }) => data && JSON.parse(data));
 }
 
+test("the creator can book again as soon as the plan's booking is cancelled", async () => {
+  const booking = { id: "booking-1", partySize: 4, startsAt: "2027-01-15T19:00:00Z" };
+  const buildBookedPlan = (status) =>
+    buildClosedPlan({ isCreator: true, booking: { ...booking, status } });
+  await renderPlan(buildBookedPlan("confirmed"));
+  mockApi.onGet(PLAN_PATH).reply(200, buildBookedPlan("cancelled"));
+
+  await emitFrame({ type: "booking.status", bookingId: "booking-1", status: "cancelled" });
+  await advanceTime(100);
+
+  expect(screen.getByRole("button", { name: "Book a table" })).toBeVisible();
+});
+
 describe("voting", () => {
   test("a tap casts the vote and marks the option", async () => {
     mockApi.onPost(`${PLAN_PATH}/vote`).reply(200, buildPlan({ votedOptionId: "option-1" }));

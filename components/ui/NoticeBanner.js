@@ -1,9 +1,11 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useShadow } from "../../lib/theme/palette";
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
 import Icon from "./Icon";
+
+const ICON_MIN_WINDOW_WIDTH = 360;
 
 const TONES = {
   neutral: {
@@ -38,6 +40,8 @@ export default function NoticeBanner({
 }) {
   const shadow = useShadow("floating");
   const appearance = TONES[tone];
+  // Beside a button on a narrow screen, the text needs the icon's width.
+  const isNarrow = useWindowDimensions().width < ICON_MIN_WINDOW_WIDTH;
   const surface = floating
     ? "rounded-corner20 border border-divider bg-background"
     : `rounded-corner14 ${appearance.surface}`;
@@ -47,7 +51,9 @@ export default function NoticeBanner({
       className={`min-h-13 flex-row items-center gap-3 py-2.5 pl-3.5 pr-2.5 ${surface} ${className}`}
       style={floating ? shadow : undefined}
     >
-      <Icon name={icon ?? appearance.icon} size={22} color={appearance.color} />
+      {!(isNarrow && actionLabel) && (
+        <Icon name={icon ?? appearance.icon} size={22} color={appearance.color} />
+      )}
       <View accessible role={tone === "negative" ? "alert" : "status"} className="flex-1">
         {Boolean(title) && <AppText variant="label">{title}</AppText>}
         {Boolean(message) && (

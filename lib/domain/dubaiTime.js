@@ -75,7 +75,9 @@ export function formatDayAndTime(instant) {
 export function formatNight(night, now) {
   const currentNight = getNight(now);
   if (night === currentNight) return "Tonight";
-  if (night === addDays(currentNight, 1)) return "Tomorrow";
+  // After midnight the next night starts today, and "Tomorrow" would name the wrong date.
+  const isBeforeMidnight = currentNight === getDubaiDate(now);
+  if (isBeforeMidnight && night === addDays(currentNight, 1)) return "Tomorrow";
   return formatDate(night);
 }
 

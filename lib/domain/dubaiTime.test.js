@@ -56,6 +56,10 @@ test("Friday's night is still tonight at 01:00 on Saturday", () => {
   expect(formatNight("2027-01-15", "2027-01-16T01:00:00+04:00")).toBe("Tonight");
 });
 
+test("at 01:00 on Saturday, Saturday's night is named by its date", () => {
+  expect(formatNight("2027-01-16", "2027-01-16T01:00:00+04:00")).toBe("Sat 16 Jan");
+});
+
 test("a time on an earlier date includes that date", () => {
   expect(formatRecentTime("2027-01-14T21:12:00+04:00", FRIDAY_EVENING)).toBe("Thu 14 Jan, 21:12");
 });
