@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import and_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -86,19 +86,29 @@ async def sync_redemptions(
 async def insert_pending_redemption(
     session: AsyncSession, attempt: RedemptionAttempt, venue_id: UUID, scanned_at: datetime
 ) -> Redemption | None:
-    """Return None if the id exists. A concurrent insert of that id is awaited first."""
+    """Return None if the id has a final result. A concurrent insert of that id is awaited first.
+
+    A live attempt that a slow network delayed past its windows is stored as expired. Its queued
+    copy has the earlier scanned_at, and becomes pending again.
+    """
+    identity = {"venue_id": venue_id, "code": attempt.code, "secret_id": attempt.secret_id}
+    pending_state = {
+        "status": RedemptionStatus.PENDING_SYNC,
+        "reason": None,
+        "redeemed_at": scanned_at,
+        "night": get_night(scanned_at),
+    }
+    was_delayed = and_(
+        Redemption.reason == RejectionReason.EXPIRED,
+        Redemption.redeemed_at > scanned_at,
+        *(getattr(Redemption, name) == value for name, value in identity.items()),
+    )
     redemption: Redemption | None = await session.scalar(
         insert(Redemption)
-        .values(
-            id=attempt.id,
-            venue_id=venue_id,
-            secret_id=attempt.secret_id,
-            code=attempt.code,
-            status=RedemptionStatus.PENDING_SYNC,
-            redeemed_at=scanned_at,
-            night=get_night(scanned_at),
+        .values(id=attempt.id, **identity, **pending_state)
+        .on_conflict_do_update(
+            index_elements=[Redemption.id], set_=pending_state, where=was_delayed
         )
-        .on_conflict_do_nothing(index_elements=[Redemption.id])
         .returning(Redemption)
     )
     return redemption

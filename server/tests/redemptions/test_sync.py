@@ -55,6 +55,19 @@ async def test_scan_that_was_confirmed_live_keeps_its_result(sync, build_scan, c
     assert await sync(scan) == [live_response.json()]
 
 
+@pytest.mark.parametrize("fields", [{}, {"secretId": None}], ids=["scanned", "typed"])
+async def test_scan_whose_live_request_arrived_expired_is_judged_at_its_time(
+    sync, build_scan, client, door, clock, fields
+):
+    scan = build_scan(**fields)
+    clock.advance(timedelta(seconds=20))
+    live_response = await client.post("/redemptions", json=scan, headers=door.headers)
+
+    [result] = await sync(scan)
+
+    assert (live_response.json()["reason"], result["status"]) == ("expired", "confirmed")
+
+
 async def test_scan_is_judged_at_its_time_after_the_offer_ended(sync, build_scan, clock):
     scan = build_scan(secretId=None)
     clock.advance(timedelta(days=2))
