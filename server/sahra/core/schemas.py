@@ -49,7 +49,7 @@ Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
 CalendarDate = Annotated[date, AfterValidator(validate_calendar_date)]
 Money = Annotated[
     Decimal,
-    Field(ge=0, max_digits=10, decimal_places=2),
+    Field(ge=0, decimal_places=2),
     PlainSerializer(format_money, when_used="json"),
 ]
 

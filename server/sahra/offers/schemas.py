@@ -11,8 +11,7 @@ MAX_OFFERS_PER_EVENT = 10
 
 OfferTitle = Annotated[Text, Field(min_length=1, max_length=60)]
 Terms = Annotated[Text, Field(max_length=500)]
-# The bound of the numeric(10, 2) columns.
-Price = Annotated[Money, Field(lt=10**8)]
+Price = Annotated[Money, Field(lt=100_000)]
 Percent = Annotated[int, Field(ge=1, le=90)]
 NightlyLimit = Annotated[int, Field(ge=1, le=20)]
 

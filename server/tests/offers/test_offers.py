@@ -47,6 +47,7 @@ async def test_saving_follows_the_kind_and_rounds_half_up(post_offer, fields, ex
         ({"kind": "set_price", "setPrice": "65.00"}, "setPrice"),
         ({"kind": "set_price"}, "setPrice"),
         ({"referencePrice": "0"}, "referencePrice"),
+        ({"referencePrice": "100000"}, "referencePrice"),
         ({"referencePrice": "49.555"}, "referencePrice"),
         ({"validTo": "2027-01-16T21:00:00+04:00"}, "validTo"),
         ({"maxPerGuestPerNight": 0}, "maxPerGuestPerNight"),

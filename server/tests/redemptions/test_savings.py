@@ -99,3 +99,10 @@ async def test_purge_keeps_an_anonymous_redemption(
     columns = select(Redemption.profile_id, Redemption.secret_id, Redemption.saved_amount)
     assert tuple((await session.execute(columns)).one()) == (None, None, Decimal(50))
     assert await session.scalar(select(OfferSecret.id)) is None
+
+
+async def test_total_may_exceed_the_precision_of_one_amount(get_json, guest, create_redemption):
+    for _ in range(2):
+        await create_redemption(profile=guest, saved_amount=Decimal("60000000.00"))
+
+    assert (await get_json("/me/savings"))["totalSavedAmount"] == "120000000.00"
