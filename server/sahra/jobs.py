@@ -7,7 +7,6 @@ from datetime import UTC, datetime
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from sahra import pruning
-from sahra.accounts import jobs as account_jobs
 from sahra.bookings import jobs as booking_jobs
 from sahra.core.context import AppContext
 from sahra.core.jobs import Job
@@ -15,7 +14,6 @@ from sahra.notifications import jobs as notification_jobs
 from sahra.workflows import jobs as workflow_jobs
 
 JOBS = [
-    *account_jobs.JOBS,
     *booking_jobs.JOBS,
     *notification_jobs.JOBS,
     *workflow_jobs.JOBS,

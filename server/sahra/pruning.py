@@ -1,9 +1,11 @@
-"""Deletes rows that have no further use. Accounts prunes its own codes and sessions."""
+"""Deletes rows that have no further use."""
 
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement, and_, delete, select, tuple_
 
+from sahra.accounts.codes import CODE_LIFETIME
+from sahra.accounts.models import AccountSession, EmailCode
 from sahra.core.context import AppContext
 from sahra.core.database import Base
 from sahra.core.jobs import Job
@@ -38,6 +40,9 @@ async def prune_expired_rows(context: AppContext) -> None:
         Notification.created_at <= now - DELIVERED_NOTIFICATION_RETENTION, ~IS_PENDING
     )
     is_abandoned = Notification.created_at <= now - UNDELIVERED_NOTIFICATION_RETENTION
+    # This also erases the addresses of sign-ups that were not completed.
+    await delete_in_batches(context, EmailCode, EmailCode.created_at <= now - CODE_LIFETIME)
+    await delete_in_batches(context, AccountSession, AccountSession.expires_at <= now)
     await delete_in_batches(context, RateLimitCounter, RateLimitCounter.expires_at <= now)
     await delete_in_batches(context, DoorSession, DoorSession.expires_at <= now)
     await delete_in_batches(context, DigestSchedule, DigestSchedule.next_digest_at <= now)

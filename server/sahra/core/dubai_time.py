@@ -6,8 +6,6 @@ A night runs from 06:00 to 06:00 and is identified by the date on which it start
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, cast, func, literal_column
-
 DUBAI_ZONE = ZoneInfo("Asia/Dubai")
 NIGHT_START_HOUR = 6
 
@@ -46,9 +44,3 @@ def format_day_and_time(instant: datetime) -> str:
     """Format `instant` as "Sat 16 Jan, 21:00"."""
     local = to_dubai(instant)
     return f"{local:%a} {local.day} {local:%b, %H:%M}"
-
-
-def build_night_expression(instant: SQLColumnExpression[datetime]) -> ColumnElement[date]:
-    """Build the SQL equivalent of `get_night`. It binds no parameters, so GROUP BY accepts it."""
-    local = func.timezone(literal_column(f"'{DUBAI_ZONE.key}'"), instant)
-    return cast(local - literal_column(f"interval '{NIGHT_START_HOUR} hours'"), Date)

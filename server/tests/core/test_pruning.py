@@ -3,6 +3,7 @@ from datetime import timedelta
 from sqlalchemy import select, update
 
 from sahra import pruning
+from sahra.accounts.models import AccountSession, EmailCode
 from sahra.core.models import RateLimitCounter
 from sahra.door.models import DoorSession
 from sahra.door.sessions import DOOR_SESSION_LIFETIME
@@ -62,3 +63,23 @@ async def test_only_expired_door_sessions_are_deleted(context, session, clock, c
     await prune_expired_rows(context)
 
     assert list(await session.scalars(select(DoorSession.device_id))) == [open_door.device_id]
+
+
+async def test_only_expired_codes_are_deleted(request_code, clock, context, session):
+    await request_code("abandoned@example.com")
+    clock.advance(timedelta(minutes=10))
+    await request_code("recent@example.com")
+
+    await prune_expired_rows(context)
+
+    assert (await session.scalars(select(EmailCode.email))).all() == ["recent@example.com"]
+
+
+async def test_only_expired_sessions_are_deleted(guest, create_token, clock, context, session):
+    await create_token(guest)
+    clock.advance(timedelta(days=30))
+    await create_token(guest)
+
+    await prune_expired_rows(context)
+
+    assert (await session.scalars(select(AccountSession.created_at))).all() == [clock.get_now()]

@@ -14,11 +14,6 @@ async def manager_socket(open_socket, manager):
 
 
 @pytest.fixture
-async def booking(create_booking, manager, guest):
-    return await create_booking(manager.venue, guest)
-
-
-@pytest.fixture
 def publish_frame(session):
     async def publish_and_commit(*rooms, **frame):
         await publish(session, Publication(rooms, frame))
