@@ -18,7 +18,7 @@ def build_wrong_code(code):
 
 
 @pytest.fixture
-def verify(client, guest):
+def verify_code(client, guest):
     return lambda code: client.post("/auth/verify", json={"email": guest.email, "code": code})
 
 
@@ -33,52 +33,52 @@ async def code(guest, request_code):
 
 
 @pytest.fixture
-async def code_after_ten_failures(code, guest, verify, request_code, clock):
+async def code_after_ten_failures(code, guest, verify_code, request_code, clock):
     """A code with attempts left, for an address that has reached its failure limit."""
     for failure_count in (4, 4, 2):
         clock.advance(RESEND_INTERVAL)
         code = await request_code(guest.email)
         for _ in range(failure_count):
-            await verify(build_wrong_code(code))
+            await verify_code(build_wrong_code(code))
     return code
 
 
-async def test_code_accepts_spaces_and_arabic_indic_digits(code, verify):
-    response = await verify(f" {code[:3]} {code[3:]}".translate(ARABIC_INDIC_DIGITS))
+async def test_code_accepts_spaces_and_arabic_indic_digits(code, verify_code):
+    response = await verify_code(f" {code[:3]} {code[3:]}".translate(ARABIC_INDIC_DIGITS))
 
     assert response.status_code == 200
 
 
-async def test_code_is_valid_until_ten_minutes(code, verify, clock):
+async def test_code_is_valid_until_ten_minutes(code, verify_code, clock):
     clock.advance(timedelta(minutes=9, seconds=59))
 
-    assert (await verify(code)).status_code == 200
+    assert (await verify_code(code)).status_code == 200
 
 
-async def test_code_expires_at_ten_minutes(code, verify, clock):
+async def test_code_expires_at_ten_minutes(code, verify_code, clock):
     clock.advance(timedelta(minutes=10))
 
-    assert (await verify(code)).json()["code"] == "code_expired"
+    assert (await verify_code(code)).json()["code"] == "code_expired"
 
 
-async def test_code_works_once(code, verify):
-    await verify(code)
+async def test_code_works_once(code, verify_code):
+    await verify_code(code)
 
-    assert (await verify(code)).json()["code"] == "code_used"
+    assert (await verify_code(code)).json()["code"] == "code_used"
 
 
-async def test_new_code_replaces_the_previous_one(code, guest, verify, request_code, clock):
+async def test_new_code_replaces_the_previous_one(code, guest, verify_code, request_code, clock):
     clock.advance(RESEND_INTERVAL)
     new_code = await request_code(guest.email)
 
-    assert (await verify(code)).json()["code"] == "wrong_code"
-    assert (await verify(new_code)).status_code == 200
+    assert (await verify_code(code)).json()["code"] == "wrong_code"
+    assert (await verify_code(new_code)).status_code == 200
 
 
-async def test_code_is_bound_to_its_address(code, verify, request_code):
+async def test_code_is_bound_to_its_address(code, verify_code, request_code):
     other_code = await request_code("omar@example.com")
 
-    assert (await verify(other_code)).json()["code"] == "wrong_code"
+    assert (await verify_code(other_code)).json()["code"] == "wrong_code"
 
 
 async def test_code_is_stored_as_a_hash(code, session):
@@ -88,35 +88,35 @@ async def test_code_is_stored_as_a_hash(code, session):
     assert code not in code_hash
 
 
-async def test_wrong_code_reports_the_remaining_attempts(code, verify):
-    response = await verify(build_wrong_code(code))
+async def test_wrong_code_reports_the_remaining_attempts(code, verify_code):
+    response = await verify_code(build_wrong_code(code))
 
     assert response.json()["fields"] == {"code": "That code isn't right. You have 4 tries left."}
 
 
-async def test_fifth_attempt_can_succeed(code, verify):
+async def test_fifth_attempt_can_succeed(code, verify_code):
     for _ in range(4):
-        await verify(build_wrong_code(code))
+        await verify_code(build_wrong_code(code))
 
-    assert (await verify(code)).status_code == 200
+    assert (await verify_code(code)).status_code == 200
 
 
-async def test_five_failures_end_the_code(code, verify):
+async def test_five_failures_end_the_code(code, verify_code):
     for _ in range(5):
-        await verify(build_wrong_code(code))
+        await verify_code(build_wrong_code(code))
 
-    assert (await verify(code)).json()["code"] == "too_many_attempts"
+    assert (await verify_code(code)).json()["code"] == "too_many_attempts"
 
 
-async def test_malformed_code_uses_no_attempt(code, verify):
+async def test_malformed_code_uses_no_attempt(code, verify_code):
     for _ in range(5):
-        await verify("12345")
+        await verify_code("12345")
 
-    assert (await verify(code)).status_code == 200
+    assert (await verify_code(code)).status_code == 200
 
 
-async def test_ten_failures_block_verification(code_after_ten_failures, verify):
-    response = await verify(code_after_ten_failures)
+async def test_ten_failures_block_verification(code_after_ten_failures, verify_code):
+    response = await verify_code(code_after_ten_failures)
 
     assert response.status_code == 429
     assert response.json()["detail"] == "Too many attempts. Try again in 24 hours."
@@ -129,11 +129,11 @@ async def test_blocked_address_is_sent_no_code(code_after_ten_failures, post_cod
 
 
 async def test_block_ends_after_24_hours(
-    code_after_ten_failures, guest, verify, request_code, clock
+    code_after_ten_failures, guest, verify_code, request_code, clock
 ):
     clock.advance(timedelta(hours=24))
 
-    assert (await verify(await request_code(guest.email))).status_code == 200
+    assert (await verify_code(await request_code(guest.email))).status_code == 200
 
 
 async def test_early_resend_says_how_long_to_wait(code, post_code_request, clock):
@@ -155,8 +155,8 @@ async def test_sixth_request_in_an_hour_says_how_long_to_wait(post_code_request,
     assert response.json()["detail"] == "Too many attempts. Try again in 55 minutes."
 
 
-async def test_successful_sign_ins_are_not_rate_limited(guest, verify, request_code):
-    responses = [await verify(await request_code(guest.email)) for _ in range(7)]
+async def test_successful_sign_ins_are_not_rate_limited(guest, verify_code, request_code):
+    responses = [await verify_code(await request_code(guest.email)) for _ in range(7)]
 
     assert {response.status_code for response in responses} == {200}
 
@@ -193,15 +193,15 @@ async def test_concurrent_requests_send_one_email(post_code_request, email_sende
     assert len(email_sender.emails) == 1
 
 
-async def test_concurrent_guesses_get_five_attempts(code, verify, session):
-    responses = await asyncio.gather(*(verify(build_wrong_code(code)) for _ in range(12)))
+async def test_concurrent_guesses_get_five_attempts(code, verify_code, session):
+    responses = await asyncio.gather(*(verify_code(build_wrong_code(code)) for _ in range(12)))
 
     refusal_counts = Counter(response.json()["code"] for response in responses)
     assert refusal_counts == {"wrong_code": 4, "too_many_attempts": 8}
     assert await session.scalar(select(EmailCode.failure_count)) == 5
 
 
-async def test_concurrent_verifications_create_one_session(code, verify):
-    responses = await asyncio.gather(*(verify(code) for _ in range(5)))
+async def test_concurrent_verifications_create_one_session(code, verify_code):
+    responses = await asyncio.gather(*(verify_code(code) for _ in range(5)))
 
     assert Counter(response.status_code for response in responses) == {200: 1, 400: 4}

@@ -36,7 +36,7 @@ def request_challenge(client, headers, get_last_code):
 
 
 @pytest.fixture
-def verify(client, headers):
+def verify_code(client, headers):
     return lambda code, **fields: client.post(
         "/auth/mfa", json={"code": code, **fields}, headers=headers
     )
@@ -66,8 +66,8 @@ async def test_every_manager_sign_in_requires_the_second_factor(
     assert response.json()["mfaRequired"] is True
 
 
-async def test_second_factor_opens_the_session(client, request_challenge, verify):
-    token = (await verify(await request_challenge("sign_in"))).json()["token"]
+async def test_second_factor_opens_the_session(client, request_challenge, verify_code):
+    token = (await verify_code(await request_challenge("sign_in"))).json()["token"]
 
     response = await client.patch("/me", json={}, headers={"Authorization": f"Bearer {token}"})
 
@@ -113,11 +113,11 @@ async def test_guest_cannot_request_a_second_factor(client, guest_headers):
 
 
 async def test_sign_in_code_does_not_pass_as_a_second_factor(
-    manager_profile, request_code, request_challenge, verify
+    manager_profile, request_code, request_challenge, verify_code
 ):
     await request_challenge("sign_in")
 
-    response = await verify(await request_code(manager_profile.email))
+    response = await verify_code(await request_code(manager_profile.email))
 
     assert response.json()["code"] == "wrong_code"
 
@@ -139,11 +139,11 @@ async def test_second_factor_does_not_pass_as_a_sign_in_code(
     ("issued_purpose", "claimed_purpose"), [("sign_in", "pin_reset"), ("pin_reset", "sign_in")]
 )
 async def test_code_does_not_pass_for_the_other_purpose(
-    issued_purpose, claimed_purpose, request_challenge, verify
+    issued_purpose, claimed_purpose, request_challenge, verify_code
 ):
     await request_challenge(claimed_purpose)
 
-    response = await verify(await request_challenge(issued_purpose), purpose=claimed_purpose)
+    response = await verify_code(await request_challenge(issued_purpose), purpose=claimed_purpose)
 
     assert response.json()["code"] == "wrong_code"
 
@@ -159,34 +159,36 @@ async def test_code_does_not_pass_for_another_session(
     assert response.json()["code"] == "wrong_code"
 
 
-async def test_five_failures_end_a_second_factor_code(request_challenge, verify):
+async def test_five_failures_end_a_second_factor_code(request_challenge, verify_code):
     code = await request_challenge("sign_in")
     for _ in range(5):
-        await verify("000001" if code == "000000" else "000000")
+        await verify_code("000001" if code == "000000" else "000000")
 
-    assert (await verify(code)).json()["code"] == "too_many_attempts"
+    assert (await verify_code(code)).json()["code"] == "too_many_attempts"
 
 
 async def test_pin_reset_factor_does_not_open_the_session(
-    request_challenge, verify, is_mfa_required
+    request_challenge, verify_code, is_mfa_required
 ):
-    response = await verify(await request_challenge("pin_reset"))
+    response = await verify_code(await request_challenge("pin_reset"))
 
     assert response.status_code == 200
     assert await is_mfa_required()
 
 
 async def test_sign_in_factor_does_not_allow_a_pin_reset(
-    request_challenge, verify, consume_pin_reset
+    request_challenge, verify_code, consume_pin_reset
 ):
-    await verify(await request_challenge("sign_in"))
+    await verify_code(await request_challenge("sign_in"))
 
     with pytest.raises(FreshMfaRequiredError):
         await consume_pin_reset()
 
 
-async def test_pin_reset_factor_works_once(request_challenge, verify, consume_pin_reset, clock):
-    await verify(await request_challenge("pin_reset"))
+async def test_pin_reset_factor_works_once(
+    request_challenge, verify_code, consume_pin_reset, clock
+):
+    await verify_code(await request_challenge("pin_reset"))
     clock.advance(timedelta(minutes=4, seconds=59))
     await consume_pin_reset()
 
@@ -195,9 +197,9 @@ async def test_pin_reset_factor_works_once(request_challenge, verify, consume_pi
 
 
 async def test_pin_reset_factor_expires_at_five_minutes(
-    request_challenge, verify, consume_pin_reset, clock
+    request_challenge, verify_code, consume_pin_reset, clock
 ):
-    await verify(await request_challenge("pin_reset"))
+    await verify_code(await request_challenge("pin_reset"))
     clock.advance(timedelta(minutes=5))
 
     with pytest.raises(FreshMfaRequiredError):
@@ -205,9 +207,9 @@ async def test_pin_reset_factor_expires_at_five_minutes(
 
 
 async def test_cleared_mark_requires_a_new_second_factor(
-    request_challenge, verify, is_mfa_required, session, settings, token
+    request_challenge, verify_code, is_mfa_required, session, settings, token
 ):
-    await verify(await request_challenge("sign_in"))
+    await verify_code(await request_challenge("sign_in"))
 
     await clear_mfa_mark_by_token(session, token=token, secret_key=settings.secret_key)
     await session.commit()

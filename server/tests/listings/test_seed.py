@@ -12,7 +12,7 @@ SAMPLE_COUNT = 58
 
 
 @pytest.fixture
-def seed(session, clock):
+def run_seed(session, clock):
     async def seed_now():
         await seed_accounts(session, clock.get_now())
         await seed_listings(session, clock.get_now())
@@ -21,8 +21,8 @@ def seed(session, clock):
     return seed_now
 
 
-async def test_every_segment_has_listings_throughout_a_week(client, clock, seed):
-    await seed()
+async def test_every_segment_has_listings_throughout_a_week(client, clock, run_seed):
+    await run_seed()
 
     for _ in range(SAMPLE_COUNT):
         for query in ("slot=tonight&includeLive=true", "slot=weekend", "slot=live"):
@@ -31,21 +31,23 @@ async def test_every_segment_has_listings_throughout_a_week(client, clock, seed)
         clock.advance(SAMPLE_INTERVAL)
 
 
-async def test_seeding_twice_adds_no_rows(session, seed):
-    await seed()
+async def test_seeding_twice_adds_no_rows(session, run_seed):
+    await run_seed()
     event_count = await session.scalar(select(func.count(Event.id)))
 
-    await seed()
+    await run_seed()
 
     assert await session.scalar(select(func.count(Event.id))) == event_count
 
 
-async def test_seeding_later_adds_nights_and_keeps_other_rows(client, clock, seed, create_event):
-    await seed()
+async def test_seeding_later_adds_nights_and_keeps_other_rows(
+    client, clock, run_seed, create_event
+):
+    await run_seed()
     own_event = await create_event()
     clock.advance(timedelta(days=90))
 
-    await seed()
+    await run_seed()
 
     assert (await client.get("/events?slot=tonight")).json()["items"]
     assert (await client.get(f"/events/{own_event.id}")).status_code == 200

@@ -20,7 +20,7 @@ def build_scan(guest_secret, get_code, clock):
 
 
 @pytest.fixture
-def sync(client, door):
+def sync_scans(client, door):
     async def post(*items):
         response = await client.post(
             "/redemptions/sync", json={"items": items}, headers=door.headers
@@ -32,14 +32,14 @@ def sync(client, door):
 
 
 async def test_scan_at_2310_synced_twice_at_2340_is_confirmed_once(
-    sync, build_scan, clock, client, guest_headers
+    sync_scans, build_scan, clock, client, guest_headers
 ):
     clock.set_now(datetime.fromisoformat("2027-01-15T19:10Z"))
     scan = build_scan()
     clock.set_now(datetime.fromisoformat("2027-01-15T19:40Z"))
 
-    [first_result] = await sync(scan)
-    [second_result] = await sync(scan)
+    [first_result] = await sync_scans(scan)
+    [second_result] = await sync_scans(scan)
 
     assert first_result == second_result
     assert first_result["status"] == "confirmed"
@@ -47,42 +47,42 @@ async def test_scan_at_2310_synced_twice_at_2340_is_confirmed_once(
     assert (await client.get("/me/savings", headers=guest_headers)).json()["redemptionCount"] == 1
 
 
-async def test_scan_that_was_confirmed_live_keeps_its_result(sync, build_scan, client, door):
+async def test_scan_that_was_confirmed_live_keeps_its_result(sync_scans, build_scan, client, door):
     scan = build_scan()
     attempt = {name: scan[name] for name in ("id", "code", "secretId")}
     live_response = await client.post("/redemptions", json=attempt, headers=door.headers)
 
-    assert await sync(scan) == [live_response.json()]
+    assert await sync_scans(scan) == [live_response.json()]
 
 
 @pytest.mark.parametrize("fields", [{}, {"secretId": None}], ids=["scanned", "typed"])
 async def test_scan_whose_live_request_arrived_expired_is_judged_at_its_time(
-    sync, build_scan, client, door, clock, fields
+    sync_scans, build_scan, client, door, clock, fields
 ):
     scan = build_scan(**fields)
     clock.advance(timedelta(seconds=20))
     live_response = await client.post("/redemptions", json=scan, headers=door.headers)
 
-    [result] = await sync(scan)
+    [result] = await sync_scans(scan)
 
     assert (live_response.json()["reason"], result["status"]) == ("expired", "confirmed")
 
 
-async def test_scan_is_judged_at_its_time_after_the_offer_ended(sync, build_scan, clock):
+async def test_scan_is_judged_at_its_time_after_the_offer_ended(sync_scans, build_scan, clock):
     scan = build_scan(secretId=None)
     clock.advance(timedelta(days=2))
 
-    [result] = await sync(scan)
+    [result] = await sync_scans(scan)
 
     assert result["status"] == "confirmed"
 
 
-async def test_oldest_scan_wins_regardless_of_upload_order(sync, build_scan, clock):
+async def test_oldest_scan_wins_regardless_of_upload_order(sync_scans, build_scan, clock):
     older_scan = build_scan()
     clock.advance(timedelta(minutes=1))
     newer_scan = build_scan()
 
-    results = await sync(newer_scan, older_scan)
+    results = await sync_scans(newer_scan, older_scan)
 
     assert {result["id"]: result["reason"] for result in results} == {
         older_scan["id"]: None,
@@ -90,37 +90,37 @@ async def test_oldest_scan_wins_regardless_of_upload_order(sync, build_scan, clo
     }
 
 
-async def test_duplicate_scan_is_rejected(sync, build_scan):
-    results = await sync(build_scan(), build_scan())
+async def test_duplicate_scan_is_rejected(sync_scans, build_scan):
+    results = await sync_scans(build_scan(), build_scan())
 
     assert [result["reason"] for result in results] == [None, "already_used"]
 
 
-async def test_future_scan_is_judged_now(sync, build_scan, guest_secret, get_code, clock):
+async def test_future_scan_is_judged_now(sync_scans, build_scan, guest_secret, get_code, clock):
     scanned_at = (clock.get_now() + timedelta(minutes=10)).isoformat()
 
-    [result] = await sync(build_scan(code=get_code(guest_secret, 60), scannedAt=scanned_at))
+    [result] = await sync_scans(build_scan(code=get_code(guest_secret, 60), scannedAt=scanned_at))
 
     assert result["reason"] == "not_recognized"
 
 
 @pytest.mark.parametrize(("lag_seconds", "expected_reason"), [(2, None), (3, "not_recognized")])
 async def test_door_clock_may_trail_by_2_seconds(
-    sync, build_scan, clock, lag_seconds, expected_reason
+    sync_scans, build_scan, clock, lag_seconds, expected_reason
 ):
     scan = build_scan(scannedAt=(clock.get_now() - timedelta(seconds=lag_seconds)).isoformat())
     clock.advance(timedelta(minutes=30))
 
-    [result] = await sync(scan)
+    [result] = await sync_scans(scan)
 
     assert result["reason"] == expected_reason
 
 
-async def test_conflicting_item_does_not_block_the_others(sync, build_scan):
+async def test_conflicting_item_does_not_block_the_others(sync_scans, build_scan):
     stored_scan = build_scan(code="AAAAAA")
-    await sync(stored_scan)
+    await sync_scans(stored_scan)
 
-    results = await sync(build_scan(id=stored_scan["id"]), build_scan())
+    results = await sync_scans(build_scan(id=stored_scan["id"]), build_scan())
 
     assert [result["status"] for result in results] == ["rejected", "confirmed"]
 
@@ -149,27 +149,29 @@ async def withdraw_offer(request, session, client, door, door_offer, create_even
 
 
 async def test_scan_before_the_offer_was_withdrawn_is_confirmed(
-    sync, build_scan, withdraw_offer, clock
+    sync_scans, build_scan, withdraw_offer, clock
 ):
     scan = build_scan()
     clock.advance(timedelta(minutes=10))
     (await withdraw_offer()).raise_for_status()
 
-    [result] = await sync(scan)
+    [result] = await sync_scans(scan)
 
     assert result["status"] == "confirmed"
 
 
-async def test_scan_after_the_offer_was_withdrawn_is_rejected(sync, build_scan, withdraw_offer):
+async def test_scan_after_the_offer_was_withdrawn_is_rejected(
+    sync_scans, build_scan, withdraw_offer
+):
     await withdraw_offer()
 
-    [result] = await sync(build_scan())
+    [result] = await sync_scans(build_scan())
 
     assert result["reason"] == "offer_not_valid"
 
 
 async def test_deleting_a_paused_offer_does_not_validate_a_scan_during_the_pause(
-    sync, build_scan, client, door, door_offer, clock
+    sync_scans, build_scan, client, door, door_offer, clock
 ):
     path = f"/offers/{door_offer.id}"
     await client.patch(path, json={"active": False}, headers=door.manager.headers)
@@ -177,6 +179,6 @@ async def test_deleting_a_paused_offer_does_not_validate_a_scan_during_the_pause
     clock.advance(timedelta(minutes=10))
     await client.delete(path, headers=door.manager.headers)
 
-    [result] = await sync(scan)
+    [result] = await sync_scans(scan)
 
     assert result["reason"] == "offer_not_valid"

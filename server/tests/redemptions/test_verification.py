@@ -12,7 +12,7 @@ WINDOW = timedelta(seconds=10)
 
 
 @pytest.fixture(params=["typed", "scanned"])
-def submit(request, submit_code):
+def submit_attempt(request, submit_code):
     """Run the test once with a typed code and once with a scanned one."""
 
     async def submit_either(code, offer_secret):
@@ -21,8 +21,10 @@ def submit(request, submit_code):
     return submit_either
 
 
-async def test_current_code_is_confirmed_with_offer_and_guest(submit, guest_secret, get_code):
-    result = await submit(get_code(guest_secret), guest_secret)
+async def test_current_code_is_confirmed_with_offer_and_guest(
+    submit_attempt, guest_secret, get_code
+):
+    result = await submit_attempt(get_code(guest_secret), guest_secret)
 
     assert result["status"] == "confirmed"
     assert result["reason"] is None
@@ -36,11 +38,11 @@ async def test_current_code_is_confirmed_with_offer_and_guest(submit, guest_secr
     [(-1, None), (-2, "expired"), (-6, "expired"), (-61, "not_recognized"), (1, "not_recognized")],
 )
 async def test_only_current_and_previous_window_are_accepted(
-    submit, guest_secret, get_code, clock, window_offset, expected_reason
+    submit_attempt, guest_secret, get_code, clock, window_offset, expected_reason
 ):
     clock.advance(timedelta(seconds=9))
 
-    result = await submit(get_code(guest_secret, window_offset), guest_secret)
+    result = await submit_attempt(get_code(guest_secret, window_offset), guest_secret)
 
     assert result["reason"] == expected_reason
 
@@ -58,12 +60,14 @@ async def test_typed_code_is_not_recognized_after_6_windows(submit_code, guest_s
 
 
 @pytest.mark.parametrize("delay", [timedelta(0), timedelta(hours=2)])
-async def test_replay_is_already_used_with_first_time(submit, guest_secret, get_code, clock, delay):
+async def test_replay_is_already_used_with_first_time(
+    submit_attempt, guest_secret, get_code, clock, delay
+):
     code = get_code(guest_secret)
-    first_result = await submit(code, guest_secret)
+    first_result = await submit_attempt(code, guest_secret)
     clock.advance(delay)
 
-    result = await submit(code, guest_secret)
+    result = await submit_attempt(code, guest_secret)
 
     assert (result["status"], result["reason"]) == ("rejected", "already_used")
     assert result["previouslyRedeemedAt"] == first_result["redeemedAt"]
@@ -128,7 +132,15 @@ async def test_typed_code_of_another_venue_is_not_recognized(
     ("from_hours", "to_hours", "active"), [(1, 3, True), (-2, 0, True), (-1, 1, False)]
 )
 async def test_offer_outside_its_validity_or_paused_is_not_valid(
-    submit, door, create_offer, create_offer_secret, get_code, clock, from_hours, to_hours, active
+    submit_attempt,
+    door,
+    create_offer,
+    create_offer_secret,
+    get_code,
+    clock,
+    from_hours,
+    to_hours,
+    active,
 ):
     offer = await create_offer(
         door.venue,
@@ -138,30 +150,34 @@ async def test_offer_outside_its_validity_or_paused_is_not_valid(
     )
     offer_secret = await create_offer_secret(offer)
 
-    assert (await submit(get_code(offer_secret), offer_secret))["reason"] == "offer_not_valid"
+    assert (await submit_attempt(get_code(offer_secret), offer_secret))[
+        "reason"
+    ] == "offer_not_valid"
 
 
 async def test_offer_of_cancelled_event_is_not_valid(
-    submit, door, create_event, create_offer, create_offer_secret, get_code
+    submit_attempt, door, create_event, create_offer, create_offer_secret, get_code
 ):
     event = await create_event(door.venue, status=EventStatus.CANCELLED)
     offer_secret = await create_offer_secret(await create_offer(event=event))
 
-    assert (await submit(get_code(offer_secret), offer_secret))["reason"] == "offer_not_valid"
+    assert (await submit_attempt(get_code(offer_secret), offer_secret))[
+        "reason"
+    ] == "offer_not_valid"
 
 
 async def test_limit_counts_confirmed_redemptions(
-    submit, door, create_offer, create_offer_secret, get_code, clock
+    submit_attempt, door, create_offer, create_offer_secret, get_code, clock
 ):
     offer_secret = await create_offer_secret(
         await create_offer(door.venue, max_per_guest_per_night=2)
     )
-    await submit(get_code(offer_secret, -3), offer_secret)
+    await submit_attempt(get_code(offer_secret, -3), offer_secret)
 
     reasons = []
     for _ in range(3):
         clock.advance(WINDOW)
-        reasons.append((await submit(get_code(offer_secret), offer_secret))["reason"])
+        reasons.append((await submit_attempt(get_code(offer_secret), offer_secret))["reason"])
 
     assert reasons == [None, None, "limit_reached"]
 
@@ -180,12 +196,14 @@ async def test_limit_resets_at_0600(
 
 
 async def test_code_of_deleted_account_is_not_recognized(
-    submit, door_offer, create_profile, create_offer_secret, get_code, clock
+    submit_attempt, door_offer, create_profile, create_offer_secret, get_code, clock
 ):
     profile = await create_profile(deleted_requested_at=clock.get_now())
     offer_secret = await create_offer_secret(door_offer, profile)
 
-    assert (await submit(get_code(offer_secret), offer_secret))["reason"] == "not_recognized"
+    assert (await submit_attempt(get_code(offer_secret), offer_secret))[
+        "reason"
+    ] == "not_recognized"
 
 
 @pytest.mark.parametrize(
