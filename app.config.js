@@ -1,3 +1,5 @@
+const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
+
 const APP_ID = "com.sahra.app";
 const BACKGROUND_COLOR = "#120C0A";
 const BRAND_COLOR = "#FF7443";
@@ -25,6 +27,16 @@ const apiUrl = readUrlSetting(
   process.env.API_URL || (isDevelopment ? "http://localhost:8000" : undefined),
 );
 const linkHost = new URL(readUrlSetting("PUBLIC_URL", process.env.PUBLIC_URL || apiUrl)).hostname;
+
+// The app is in English. On a phone set to Arabic, Android would mirror its keypad and code cells.
+function withLeftToRightLayout(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$["android:supportsRtl"] = "false";
+    application.$["tools:replace"] = "android:supportsRtl";
+    return manifestConfig;
+  });
+}
 
 module.exports = {
   name: "Sahra",
@@ -65,6 +77,7 @@ module.exports = {
     ],
   },
   plugins: [
+    withLeftToRightLayout,
     ["expo-router", { sitemap: false }],
     "expo-background-task",
     "expo-font",

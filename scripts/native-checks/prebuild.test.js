@@ -70,6 +70,10 @@ test("the Android app removes the permissions that libraries would add", () => {
   ]);
 });
 
+test("the Android layout stays left to right on a phone set to Arabic", () => {
+  assert.match(readProjectFile(ANDROID_MANIFEST), /android:supportsRtl="false"/);
+});
+
 test("the iOS app asks for neither the microphone nor background location", () => {
   assert.doesNotMatch(
     readProjectFile(IOS_INFO_PLIST),
