@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { Modal } from "react-native";
 
@@ -11,6 +12,8 @@ import PinPickerMap from "./PinPickerMap";
 /** Sets a coordinate on the map, or by typing it: without a map, and for screen reader users. */
 export default function PinPickerModal({ value, onConfirm, onClose }) {
   const mapStatus = useMapStatus();
+  // A Modal would stay above a screen that is pushed over its own, such as sign-in.
+  const isFocused = useIsFocused();
   const [isTyping, setIsTyping] = useState(false);
 
   const modeButton = !mapStatus.isUnavailable && (
@@ -32,6 +35,7 @@ export default function PinPickerModal({ value, onConfirm, onClose }) {
 
   return (
     <Modal
+      visible={isFocused}
       aria-label="Pin on the map"
       animationType="fade"
       statusBarTranslucent
