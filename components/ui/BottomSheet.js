@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
-import { memo } from "react";
+import { memo, useRef } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -17,6 +17,7 @@ import ThemeScope from "./ThemeScope";
 import { useTransitionProgress } from "./transition";
 
 const DISMISS_DISTANCE = 80;
+const EDGE_PADDING = 16;
 
 /** Keeps its last children once `isFrozen`, so the caller may clear its state on closing. */
 const FrozenContent = memo(
@@ -32,6 +33,8 @@ function SheetLayout({ visible, onClose, title, footer, children }) {
   const isMotionReduced = useReducedMotion();
   const progress = useTransitionProgress(visible);
   const dragOffset = useSharedValue(0);
+  const scrollRef = useRef(null);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => {
@@ -49,6 +52,11 @@ function SheetLayout({ visible, onClose, title, footer, children }) {
       dragOffset.set(withTiming(0));
     });
 
+  // The keyboard shortens the content, and iOS does not scroll to the field, which comes last.
+  function revealField() {
+    if (isKeyboardVisible) scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <View className="flex-1" style={{ pointerEvents: visible ? "auto" : "none" }}>
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardView}>
@@ -64,7 +72,7 @@ function SheetLayout({ visible, onClose, title, footer, children }) {
           <View
             onAccessibilityEscape={onClose}
             className="shrink rounded-t-corner28 bg-container"
-            style={{ paddingBottom: Math.max(insets.bottom, 16) }}
+            style={{ paddingBottom: Math.max(isKeyboardVisible ? 0 : insets.bottom, EDGE_PADDING) }}
           >
             <FrozenContent isFrozen={!visible}>
               <GestureDetector gesture={dragGesture}>
@@ -78,10 +86,12 @@ function SheetLayout({ visible, onClose, title, footer, children }) {
                 </View>
               </GestureDetector>
               <ScrollView
+                ref={scrollRef}
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
                 className="grow-0"
                 contentContainerClassName="gap-3 px-5"
+                onLayout={revealField}
               >
                 {children}
               </ScrollView>

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { Pressable, StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -27,6 +28,7 @@ const TONES = {
 
 function Snackbar({ snackbar, isVisible }) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const colorScheme = useColorSchemeName();
   const shadow = useShadow("floating");
   const riseDistance = useReducedMotion() ? 0 : RISE_DISTANCE;
@@ -37,7 +39,7 @@ function Snackbar({ snackbar, isVisible }) {
   }));
   const tone = TONES[snackbar.tone];
   const placementStyle = {
-    bottom: Math.max(insets.bottom, FOOTER_PADDING) + BAR_CLEARANCE,
+    bottom: Math.max(insets.bottom, keyboardHeight + FOOTER_PADDING) + BAR_CLEARANCE,
     // A tap must not reach a button that the snackbar covers.
     pointerEvents: isVisible ? "auto" : "none",
   };
@@ -49,7 +51,7 @@ function Snackbar({ snackbar, isVisible }) {
   }
 
   return (
-    <Animated.View style={[styles.container, placementStyle, transitionStyle]}>
+    <Animated.View testID="snackbar" style={[styles.container, placementStyle, transitionStyle]}>
       <Pressable
         role="status"
         accessible={false}
