@@ -51,6 +51,11 @@ module.exports = defineConfig([
             "JSXAttribute[name.name='style'] > JSXExpressionContainer > ArrowFunctionExpression",
           message: "NativeWind drops a function passed as style on iOS and Android. Use className.",
         },
+        {
+          selector:
+            "JSXOpeningElement[name.name='ActivityIndicator'] > JSXAttribute[name.name='aria-label']",
+          message: "ActivityIndicator drops aria-label on iOS and Android. Use accessibilityLabel.",
+        },
       ],
     },
   },

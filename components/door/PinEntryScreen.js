@@ -38,7 +38,7 @@ function PinEmblem({ icon, isBusy, isCompact }) {
       className={`items-center justify-center rounded-cornerFull bg-brandContainer ${sizeClasses}`}
     >
       {isBusy ? (
-        <ActivityIndicator aria-label="Checking the PIN" color={palette.brand} />
+        <ActivityIndicator accessible accessibilityLabel="Checking the PIN" color={palette.brand} />
       ) : (
         <Icon name={icon} size={isCompact ? 26 : 40} color="brand" />
       )}

@@ -15,7 +15,12 @@ function CheckingIndicator() {
   const palette = usePalette();
   return (
     <View className="flex-1 items-center justify-center gap-3 rounded-corner28 bg-containerHigh">
-      <ActivityIndicator aria-label="Checking the code" size="large" color={palette.brand} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Checking the code"
+        size="large"
+        color={palette.brand}
+      />
       <AppText variant="headline">Checking</AppText>
     </View>
   );

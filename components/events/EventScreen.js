@@ -18,7 +18,6 @@ import ActionFooter from "../ui/ActionFooter";
 import AppText from "../ui/AppText";
 import Divider from "../ui/Divider";
 import LastUpdatedNotice from "../ui/LastUpdatedNotice";
-import PullToRefresh from "../ui/PullToRefresh";
 import { hasDetail } from "./DetailFallback";
 import EventFallback from "./EventFallback";
 import EventHeader from "./EventHeader";
@@ -113,7 +112,7 @@ export default function EventScreen({ eventId }) {
   const openVenue = () => router.push(`/venues/${venue.id}`);
 
   const renderContent = (scrollProps) => (
-    <ScrollView {...scrollProps} refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
+    <ScrollView {...scrollProps}>
       <EventHeader
         cover={cover}
         photos={venue.photos}
@@ -143,7 +142,7 @@ export default function EventScreen({ eventId }) {
   );
 
   return (
-    <HeroScreen title={event.title} renderContent={renderContent}>
+    <HeroScreen title={event.title} onRefresh={query.refetch} renderContent={renderContent}>
       {hasEnded(event, now) ? (
         <ActionFooter caption="This night has ended.">
           <ActionButton label="See coming nights" onPress={openVenue} />

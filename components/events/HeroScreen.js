@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import IconButton from "../ui/IconButton";
 import { useGoBack } from "../ui/navigation";
+import PullToRefresh from "../ui/PullToRefresh";
 import Screen from "../ui/Screen";
 import ScreenHeader from "../ui/ScreenHeader";
 import { HEADER_HEIGHT } from "./EventHeader";
@@ -17,7 +18,7 @@ const HERO_TEXT_CLEARANCE = 180;
  * A screen that starts with an EventHeader. The back button floats over the hero and becomes a
  * titled bar once the hero has scrolled away. renderContent spreads its argument on a scroll view.
  */
-export default function HeroScreen({ title, renderContent, children }) {
+export default function HeroScreen({ title, onRefresh, renderContent, children }) {
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const isFocused = useIsFocused();
@@ -27,6 +28,11 @@ export default function HeroScreen({ title, renderContent, children }) {
     const scrollLimit = HEADER_HEIGHT - HERO_TEXT_CLEARANCE - insets.top;
     setIsHeroVisible(nativeEvent.contentOffset.y < scrollLimit);
   }
+
+  // The offset keeps the spinner from under the status bar and the camera cutout.
+  const refreshControl = onRefresh && (
+    <PullToRefresh onRefresh={onRefresh} progressViewOffset={insets.top} />
+  );
 
   return (
     <Screen edges={[]}>
@@ -43,7 +49,7 @@ export default function HeroScreen({ title, renderContent, children }) {
           <ScreenHeader title={title} />
         </View>
       )}
-      {renderContent({ onScroll: trackScroll, scrollEventThrottle: 32 })}
+      {renderContent({ onScroll: trackScroll, scrollEventThrottle: 32, refreshControl })}
       {children}
     </Screen>
   );

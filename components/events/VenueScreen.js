@@ -13,7 +13,6 @@ import ActionButton from "../ui/ActionButton";
 import ActionFooter from "../ui/ActionFooter";
 import AppText from "../ui/AppText";
 import LastUpdatedNotice from "../ui/LastUpdatedNotice";
-import PullToRefresh from "../ui/PullToRefresh";
 import SectionTitle from "../ui/SectionTitle";
 import DetailFallback, { hasDetail } from "./DetailFallback";
 import EventHeader from "./EventHeader";
@@ -73,7 +72,6 @@ export default function VenueScreen({ venueId }) {
       rows={events}
       now={now}
       isVenueList
-      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       ListHeaderComponent={
         <VenueSummary query={query} cover={cover} hasEvents={events.length > 0} now={now} />
       }
@@ -81,7 +79,7 @@ export default function VenueScreen({ venueId }) {
   );
 
   return (
-    <HeroScreen title={venue.name} renderContent={renderContent}>
+    <HeroScreen title={venue.name} onRefresh={query.refetch} renderContent={renderContent}>
       <ActionFooter>
         <ActionButton label="Book a table" onPress={bookTable} />
       </ActionFooter>

@@ -38,7 +38,11 @@ export default function MapSurface({
       {mapStatus.status !== "ready" && (
         <View className="absolute inset-0 items-center justify-center bg-background">
           {mapStatus.status === "loading" && (
-            <ActivityIndicator aria-label="Loading the map" color={palette.foregroundSubtle} />
+            <ActivityIndicator
+              accessible
+              accessibilityLabel="Loading the map"
+              color={palette.foregroundSubtle}
+            />
           )}
         </View>
       )}

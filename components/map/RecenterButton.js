@@ -10,7 +10,11 @@ export default function RecenterButton({ label, isLocating, isCentered = false, 
   if (isLocating) {
     return (
       <View className="h-11 w-11 items-center justify-center rounded-cornerFull border border-divider bg-background">
-        <ActivityIndicator aria-label="Finding your location" color={palette.foreground} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Finding your location"
+          color={palette.foreground}
+        />
       </View>
     );
   }

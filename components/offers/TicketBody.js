@@ -64,7 +64,12 @@ export default function TicketBody({ status, offer, lastRedemption, secretQuery,
   if (secretQuery.isError) return <MissingSecretMessage secretQuery={secretQuery} />;
   return (
     <View className="h-[428px] items-center justify-center">
-      <ActivityIndicator aria-label="Loading your code" size="large" color={PALETTES.light.brand} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading your code"
+        size="large"
+        color={PALETTES.light.brand}
+      />
     </View>
   );
 }
