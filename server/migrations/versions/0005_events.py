@@ -19,7 +19,6 @@ def upgrade() -> None:
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("description", sa.Text(), nullable=False, server_default=""),
         sa.Column("status", sa.Text(), nullable=False, server_default="draft"),
-        sa.Column("cancelled_at", sa.DateTime(timezone=True)),
         sa.Column("series_id", sa.Uuid()),
         sa.Column("series_index", sa.Integer()),
         sa.CheckConstraint("btrim(title) <> '' AND char_length(title) <= 80", name="title_length"),

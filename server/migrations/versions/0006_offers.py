@@ -38,7 +38,6 @@ def upgrade() -> None:
         sa.Column("valid_to", sa.DateTime(timezone=True), nullable=False),
         sa.Column("max_per_guest_per_night", sa.Integer(), nullable=False, server_default="1"),
         sa.Column("active", sa.Boolean(), nullable=False, server_default=sa.true()),
-        sa.Column("deactivated_at", sa.DateTime(timezone=True)),
         sa.Column("deleted_at", sa.DateTime(timezone=True)),
         sa.Column("series_id", sa.Uuid()),
         sa.CheckConstraint("kind IN ('two_for_one', 'set_price', 'percent_off')", name="kind"),

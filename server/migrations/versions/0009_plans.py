@@ -25,16 +25,12 @@ def create_plans() -> None:
     op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), primary_key=True),
-        sa.Column(
-            "creator_id", sa.Uuid(), sa.ForeignKey("profiles.id"), nullable=False
-        ),
+        sa.Column("creator_id", sa.Uuid(), sa.ForeignKey("profiles.id"), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("share_token", sa.Text(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("winner_event_id", sa.Uuid(), sa.ForeignKey("events.id")),
-        sa.Column(
-            "booking_id", sa.Uuid(), sa.ForeignKey("bookings.id", ondelete="SET NULL")
-        ),
+        sa.Column("booking_id", sa.Uuid(), sa.ForeignKey("bookings.id", ondelete="SET NULL")),
         sa.Column("revision", sa.Integer(), nullable=False, server_default="0"),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True)),
@@ -42,15 +38,9 @@ def create_plans() -> None:
         sa.CheckConstraint("char_length(title) BETWEEN 1 AND 60", name="title"),
         sa.CheckConstraint("char_length(share_token) = 22", name="share_token"),
         sa.CheckConstraint("status IN ('open', 'closed')", name="status"),
-        sa.CheckConstraint(
-            "(status = 'closed') = (closed_at IS NOT NULL)", name="closed_at"
-        ),
-        sa.CheckConstraint(
-            "winner_event_id IS NULL OR status = 'closed'", name="winner"
-        ),
-        sa.CheckConstraint(
-            "booking_id IS NULL OR winner_event_id IS NOT NULL", name="booking"
-        ),
+        sa.CheckConstraint("(status = 'closed') = (closed_at IS NOT NULL)", name="closed_at"),
+        sa.CheckConstraint("winner_event_id IS NULL OR status = 'closed'", name="winner"),
+        sa.CheckConstraint("booking_id IS NULL OR winner_event_id IS NOT NULL", name="booking"),
     )
     op.create_index(None, "plans", ["creator_id"])
     op.create_index(None, "plans", ["winner_event_id"])
@@ -84,9 +74,7 @@ def create_plan_members() -> None:
             sa.ForeignKey("plans.id", ondelete="CASCADE"),
             primary_key=True,
         ),
-        sa.Column(
-            "profile_id", sa.Uuid(), sa.ForeignKey("profiles.id"), primary_key=True
-        ),
+        sa.Column("profile_id", sa.Uuid(), sa.ForeignKey("profiles.id"), primary_key=True),
         sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_index(None, "plan_members", ["profile_id", "joined_at", "plan_id"])
