@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { getTimeZoneLabel } from "../../lib/domain/dubaiTime";
-import { joinDetails } from "../../lib/domain/listings";
 import { formatOfferValidity } from "../../lib/domain/offerValidity";
+import { joinDetails } from "../../lib/domain/text";
 import EventCover from "../events/EventCover";
 import AppText from "../ui/AppText";
 import { useTicketColor, useTicketWidth } from "./ticketStyle";
