@@ -5,6 +5,8 @@ from sqlalchemy import bindparam, literal, or_, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sahra.accounts.errors import NotSignedInError
+from sahra.accounts.models import Profile
 from sahra.bookings.access import ACTIVE_MANAGER_IDS, BookingRecord
 from sahra.bookings.errors import (
     EventCancelledError,
@@ -31,7 +33,8 @@ INPUT_COLUMNS = ("id", "venue_id", "event_id", "profile_id", "date", "time", "pa
 def build_insert_statement() -> BookingSelect:
     """Build one statement that checks the venue and event, inserts, and selects the response.
 
-    It returns no row when the id exists, the venue is not active or the event is not published.
+    It returns no row when the id exists, the profile is deleted, the venue is not active or the
+    event is not published.
     """
     columns = Booking.__table__.c
     inputs = {name: bindparam(f"new_{name}", type_=columns[name].type) for name in INPUT_COLUMNS}
@@ -47,6 +50,13 @@ def build_insert_statement() -> BookingSelect:
         .with_for_update(read=True, key_share=True)
         .subquery()
     )
+    # The lock waits for a concurrent account deletion, which would otherwise miss this booking.
+    is_profile_active = (
+        select(Profile.deleted_requested_at.is_(None))
+        .where(Profile.id == inputs["profile_id"])
+        .with_for_update(read=True)
+        .scalar_subquery()
+    )
     values = {
         **inputs,
         "status": literal(BookingStatus.REQUESTED.value),
@@ -59,6 +69,7 @@ def build_insert_statement() -> BookingSelect:
         .select_from(Venue)
         .outerjoin(event, true())
         .where(
+            is_profile_active,
             Venue.id == inputs["venue_id"],
             Venue.status == VenueStatus.ACTIVE,
             or_(inputs["event_id"].is_(None), event.c.id.is_not(None)),
@@ -86,8 +97,12 @@ def check_booking_time(request: BookingCreate, now: datetime) -> None:
         raise InvalidInputError(fields={"date": message})
 
 
-async def diagnose_refusal(session: AsyncSession, request: BookingCreate) -> DomainError:
+async def diagnose_refusal(
+    session: AsyncSession, profile_id: UUID, request: BookingCreate
+) -> DomainError:
     """Return the reason why INSERT_BOOKING inserted nothing for an unused id."""
+    if await session.scalar(select(Profile.deleted_requested_at).where(Profile.id == profile_id)):
+        return NotSignedInError(f"profile_id={profile_id} was deleted during the request")
     venue_status = await session.scalar(select(Venue.status).where(Venue.id == request.venue_id))
     if venue_status != VenueStatus.ACTIVE:
         return VenueNotBookableError(f"venue_id={request.venue_id} has status={venue_status}")
@@ -111,7 +126,7 @@ async def create_booking(
     if row is None:
         stored = await session.get(Booking, request.id)
         if stored is None:
-            raise await diagnose_refusal(session, request)
+            raise await diagnose_refusal(session, profile_id, request)
         if any(getattr(stored, name) != value for name, value in inputs.items()):
             raise IdConflictError(f"booking_id={request.id} exists with another caller or body")
         return await load_booking_response(session, request.id, BookingSide.GUEST)

@@ -1,7 +1,7 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,13 +18,14 @@ async def issue_offer_secret(
     session: AsyncSession, *, offer_id: UUID, profile_id: UUID
 ) -> OfferSecret:
     """Return the guest's secret for the offer, creating it on the first call."""
-    is_listed = exists().where(
-        Offer.id == offer_id,
-        is_offer_available(),
-        Venue.id == Offer.venue_id,
-        Venue.status == VenueStatus.ACTIVE,
+    # The lock waits for a concurrent deletion, which would otherwise violate the foreign key.
+    listed_offer_id = await session.scalar(
+        select(Offer.id)
+        .join(Venue, Venue.id == Offer.venue_id)
+        .where(Offer.id == offer_id, is_offer_available(), Venue.status == VenueStatus.ACTIVE)
+        .with_for_update(of=Offer, read=True, key_share=True)
     )
-    if not await session.scalar(select(is_listed)):
+    if listed_offer_id is None:
         raise OfferNotListedError(f"offer_id={offer_id} is unknown or not listed")
 
     await session.execute(

@@ -25,6 +25,11 @@ PURGED_PACKAGES = (notifications, bookings, plans, redemptions, venues)
 async def delete_account(
     session: AsyncSession, settings: Settings, *, profile_id: UUID, email: str, now: datetime
 ) -> None:
+    # Booking creation waits for this lock. It is weaker than FOR UPDATE, so a venue that holds a
+    # booking's lock can still insert the guest's notification and commit.
+    await session.execute(
+        select(Profile.id).where(Profile.id == profile_id).with_for_update(key_share=True)
+    )
     await bookings.cancel_open_bookings(session, profile_id, now)
     await plans.close_open_plans(session, profile_id, now)
     # Removing the memberships also unpairs the door devices of a manager.

@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import func, select
 
 from sahra.bookings.models import Booking
+from sahra.workflows.delete_account import delete_account
 
 
 @pytest.fixture
@@ -183,3 +184,16 @@ async def test_query_count_does_not_grow_with_the_managers(
         await post_booking(id=str(uuid4()))
 
     assert len(four_manager_statements) == len(one_manager_statements)
+
+
+async def test_refuses_a_request_sent_while_the_account_is_being_deleted(
+    post_booking, guest, session, settings, clock, commit_during
+):
+    await delete_account(
+        session, settings, profile_id=guest.id, email=guest.email, now=clock.get_now()
+    )
+
+    response = await commit_during(post_booking())
+
+    assert response.status_code == 401
+    assert await count_bookings(session) == 0

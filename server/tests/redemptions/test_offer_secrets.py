@@ -67,3 +67,15 @@ async def test_offer_of_suspended_venue_has_no_secret(request_secret, create_off
     offer = await create_offer(await create_venue(status=VenueStatus.SUSPENDED))
 
     assert (await request_secret(offer)).status_code == 404
+
+
+async def test_offer_deleted_during_the_request_is_not_found(
+    request_secret, create_offer, session, commit_during
+):
+    offer = await create_offer()
+    await session.delete(offer)
+    await session.flush()
+
+    response = await commit_during(request_secret(offer))
+
+    assert response.status_code == 404
