@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { listProgressSteps, STATUS_LABELS } from "../../lib/domain/bookingStatus";
-import { formatDate, formatTime, getDubaiDate } from "../../lib/domain/dubaiTime";
+import { formatDate, formatTime, getDubaiDate, getNight } from "../../lib/domain/dubaiTime";
 import { usePalette } from "../../lib/theme/palette";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
@@ -44,8 +44,8 @@ function getStepColor({ state, status }) {
 
 function formatStepDetail({ status, changedAt }, now) {
   if (!changedAt) return PENDING_DETAILS[status];
-  const date = getDubaiDate(changedAt);
-  return date === getDubaiDate(now) ? formatTime(changedAt) : formatDate(date);
+  const isCurrentNight = getNight(changedAt) === getNight(now);
+  return isCurrentNight ? formatTime(changedAt) : formatDate(getDubaiDate(changedAt));
 }
 
 function getAlignment(index, stepCount) {

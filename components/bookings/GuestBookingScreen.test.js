@@ -7,10 +7,13 @@ import GuestBookingScreen from "./GuestBookingScreen";
 
 const PATH = `/bookings/${BOOKING_ID}`;
 
-async function renderBooking(booking) {
+async function renderBooking(booking, options) {
   if (booking) mockApi.onGet(PATH).reply(200, booking);
   mockApi.onGet(`${PATH}/messages`).reply(200, buildPage([]));
-  await renderWithProviders(<GuestBookingScreen bookingId={BOOKING_ID} />, { isSignedIn: true });
+  await renderWithProviders(<GuestBookingScreen bookingId={BOOKING_ID} />, {
+    isSignedIn: true,
+    ...options,
+  });
 }
 
 async function pressButton(name) {
@@ -36,6 +39,14 @@ test("an unanswered request reads No reply once its time passes", async () => {
   await advanceTime(60_000);
 
   expect(screen.getByLabelText("Status: No reply")).toBeOnTheScreen();
+});
+
+test("after midnight a step of the same night keeps its time", async () => {
+  await renderBooking(buildBooking({ status: "confirmed" }), { now: "2027-01-16T00:20:00+04:00" });
+
+  const progress = await screen.findByLabelText("Status: Confirmed");
+
+  expect(progress).toHaveTextContent(/Requested21:28/);
 });
 
 test("cancelling asks first, then closes the chat", async () => {

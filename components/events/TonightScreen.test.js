@@ -53,6 +53,17 @@ test("a running event has the Live and offer badges", async () => {
   expect(card.getByText("25% off food")).toBeVisible();
 });
 
+test("at 06:00 the new night's listings load at once", async () => {
+  mockListings([]);
+  await renderTonight({ now: toJanuaryInstant("16 05:59") });
+  mockListings([SATURDAY_LISTING]);
+
+  await advanceTime(MINUTE_MS);
+  await advanceTime(10);
+
+  expect(queryCard("Citrus Table")).toBeVisible();
+});
+
 test("a card opens Event detail", async () => {
   mockListings();
   await renderTonight();

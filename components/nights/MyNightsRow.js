@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { View } from "react-native";
 
 import BookingListItem from "../bookings/BookingListItem";
-import TimeZoneNote from "../events/TimeZoneNote";
 import PlanListItem from "../plans/PlanListItem";
 import AppText from "../ui/AppText";
 import LinkButton from "../ui/LinkButton";
@@ -17,9 +16,7 @@ export default function MyNightsRow({ row, onExpand }) {
   switch (row.type) {
     case "heading":
       return (
-        <SectionTitle title={row.label} className="mt-2 px-5" {...SECTION_ACTIONS[row.label]}>
-          {row.label !== "Plans" && <TimeZoneNote />}
-        </SectionTitle>
+        <SectionTitle title={row.label} className="mt-2 px-5" {...SECTION_ACTIONS[row.label]} />
       );
     case "hint":
       return (

@@ -3,6 +3,7 @@ import { ScrollView } from "react-native";
 
 import { useIsSignedIn } from "../../lib/session/account";
 import SignInPrompt from "../accounts/SignInPrompt";
+import TimeZoneNote from "../events/TimeZoneNote";
 import LinkButton from "../ui/LinkButton";
 import Screen from "../ui/Screen";
 import ScreenTitle from "../ui/ScreenTitle";
@@ -13,7 +14,7 @@ export default function MyNightsScreen() {
 
   return (
     <Screen>
-      <ScreenTitle title="My nights" />
+      <ScreenTitle title="My nights" trailing={isSignedIn && <TimeZoneNote />} />
       {isSignedIn ? (
         <MyNightsList />
       ) : (

@@ -1,3 +1,5 @@
+import { usePathname } from "expo-router";
+
 import {
   useBookingReminders,
   useNotificationDelivery,
@@ -9,8 +11,12 @@ import { showSnackbar } from "../ui/snackbar";
 export default function AccountNotifications({ onOpenUrl }) {
   useNotificationRegistration();
   useBookingReminders();
-  useNotificationDelivery(({ title, url }) =>
-    showSnackbar(title, { tone: "neutral", actionLabel: "View", onAction: () => onOpenUrl(url) }),
-  );
+  const pathname = usePathname();
+  useNotificationDelivery(({ channel, title, body, url }) => {
+    // A booking's title states the news. A plan's title is only its name.
+    const message = channel === "booking" ? title : `${title}\n${body}`;
+    const action = url !== pathname && { actionLabel: "View", onAction: () => onOpenUrl(url) };
+    showSnackbar(message, { tone: "neutral", ...action });
+  });
   return null;
 }

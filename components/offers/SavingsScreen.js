@@ -5,6 +5,7 @@ import { ScrollView, View } from "react-native";
 import { toDubaiMoment } from "../../lib/domain/dubaiTime";
 import { useRedemptionListQuery, useSavingsQuery } from "../../lib/hooks/savings";
 import RequireAccount from "../accounts/RequireAccount";
+import TimeZoneNote from "../events/TimeZoneNote";
 import EmptyLayout from "../ui/EmptyLayout";
 import LastUpdatedNotice from "../ui/LastUpdatedNotice";
 import NextPageStatus, { fetchNextPageIfIdle } from "../ui/NextPageStatus";
@@ -34,7 +35,11 @@ function RedemptionList({ savings, listQuery, onRefresh }) {
     const startsMonth = index === 0 || formatMonth(redemptions[index - 1]) !== month;
     return (
       <View>
-        {startsMonth && <SectionTitle title={month} className="mt-3 px-5" />}
+        {startsMonth && (
+          <SectionTitle title={month} className="mt-3 px-5">
+            {index === 0 && <TimeZoneNote />}
+          </SectionTitle>
+        )}
         <RedemptionListItem redemption={redemption} />
       </View>
     );

@@ -4,7 +4,12 @@ import { useForm } from "react-hook-form";
 import { View } from "react-native";
 
 import { isTransientError } from "../../lib/api/errors";
-import { formatDate, formatNightAndTime, getNight } from "../../lib/domain/dubaiTime";
+import {
+  formatDate,
+  formatNightAndTime,
+  getNight,
+  getTimeZoneLabel,
+} from "../../lib/domain/dubaiTime";
 import { planFormSchema } from "../../lib/domain/plans";
 import { joinDetails } from "../../lib/domain/text";
 import { useNow } from "../../lib/hooks/clock";
@@ -27,7 +32,7 @@ const OCCASIONS = ["Birthday", "After work"];
 function FirstOption({ event, now }) {
   return (
     <View className="mt-2 gap-2">
-      <FieldLabel label="First option" />
+      <FieldLabel label="First option" detail={getTimeZoneLabel(now)} />
       <View className="flex-row items-center gap-3.5">
         <EventCover event={{ ...event, photoUrl: event.venue.photos[0] }} size={60} />
         <View className="flex-1 gap-0.5">

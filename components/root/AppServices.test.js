@@ -47,6 +47,15 @@ test("without permission, shows the notification inside the app", async () => {
   expect(screen.getByText("Copper Heron confirmed your table")).toBeOnTheScreen();
 });
 
+test("inside the app, a plan's notification includes its result", async () => {
+  await launchApp({ status: "denied" });
+  const fields = { channel: "default", title: "Maya's birthday", body: "It's Rosé Hour." };
+
+  await emitFrame({ type: "notification", notification: buildNotification(fields) });
+
+  expect(screen.getByText(/Maya's birthday\sIt's Rosé Hour/)).toBeOnTheScreen();
+});
+
 test("registers the installation and the background task", async () => {
   const notifications = await launchApp();
 

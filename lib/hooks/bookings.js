@@ -1,12 +1,11 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useRef } from "react";
 
 import { createBooking, fetchBooking, fetchBookings, updateBooking } from "../api/bookings";
 import { useIsSignedIn } from "../session/account";
 import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
 import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame } from "./realtime";
+import { useRequestIds } from "./requestIds";
 
 export const REQUEST_COUNTS_KEY = ["bookings", "requestCounts"];
 export const getBookingKey = (bookingId) => ["bookings", "detail", bookingId];
@@ -79,12 +78,11 @@ export function useBookingQuery(bookingId, side) {
  */
 export function useCreateBookingMutation() {
   const queryClient = useQueryClient();
-  // A retry of the same request reuses its id, so a lost response cannot cause a second booking.
-  const idsByRequest = useRef({});
+  const getRequestId = useRequestIds();
 
   return useMutation({
     async mutationFn({ request, night, isRepeatConfirmed }) {
-      const id = (idsByRequest.current[JSON.stringify(request)] ??= randomUUID());
+      const id = getRequestId(request);
       if (!isRepeatConfirmed) {
         const page = await fetchBookings({ period: "upcoming", venueId: request.venueId, night });
         const isStored = page.items.some((booking) => booking.id === id);

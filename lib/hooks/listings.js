@@ -1,5 +1,5 @@
 import { queryOptions, usePrefetchQuery, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import {
@@ -9,8 +9,9 @@ import {
   fetchSlotListings,
   fetchVenue,
 } from "../api/listings";
+import { toServerTime } from "../api/serverClock";
 import { MINUTE_MS } from "../domain/dubaiTime";
-import { filterByKinds, filterBySlot, hasEnded } from "../domain/slots";
+import { filterByKinds, filterBySlot, getSlotRange, hasEnded } from "../domain/slots";
 import { useNow } from "./clock";
 import { useListingFilterStore } from "./listingFilters";
 import { PUBLIC_OFFLINE_OPTIONS } from "./queryClient";
@@ -25,9 +26,11 @@ const LIST_OPTIONS = {
   refetchOnReconnect: "always",
 };
 
+// The response for Tonight includes the running events, so Live now needs no request.
+const getRequestedSlot = (slot) => (slot === "live" ? "tonight" : slot);
+
 function buildSlotQueryOptions(slot) {
-  // The response for Tonight includes the running events, so Live now needs no request.
-  const requestedSlot = slot === "live" ? "tonight" : slot;
+  const requestedSlot = getRequestedSlot(slot);
   return queryOptions({
     ...LIST_OPTIONS,
     queryKey: ["listings", "slot", requestedSlot],
@@ -76,10 +79,22 @@ function useKindListings(listings, kinds) {
   return useMemo(() => filterByKinds(stableListings, kinds), [stableListings, kinds]);
 }
 
+/** Refetches query when its slot moves on to the next night or weekend. */
+function useRolloverRefetch(query, slot, now) {
+  const getSlotEnd = (instant) => getSlotRange(getRequestedSlot(slot), instant).end;
+  const slotEnd = getSlotEnd(now);
+  const refetchIfOutdated = useEffectEvent(() => {
+    const isOutdated = query.data && getSlotEnd(toServerTime(query.dataUpdatedAt)) < slotEnd;
+    if (isOutdated) query.refetch({ cancelRefetch: false });
+  });
+  useEffect(() => refetchIfOutdated(), [slotEnd]);
+}
+
 /** Returns the listings that are in slot by the corrected clock, sorted by startsAt. */
 export function useSlotListings(slot, kinds = ALL_KINDS) {
   const query = useQuery(buildSlotQueryOptions(slot));
   const now = useNow();
+  useRolloverRefetch(query, slot, now);
   const slotListings = useMemo(
     () => filterBySlot(query.data ?? NO_LISTINGS, slot, now),
     [query.data, slot, now],
