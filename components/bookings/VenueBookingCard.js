@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 
 import { formatBookingNight } from "../../lib/domain/bookingLabels";
-import { getDisplayStatus, STATUS_LABELS } from "../../lib/domain/bookingStatus";
+import { describeNotice, getDisplayStatus, STATUS_LABELS } from "../../lib/domain/bookingStatus";
 import { formatCount, joinDetails } from "../../lib/domain/text";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
@@ -16,6 +16,7 @@ export default function VenueBookingCard({ booking, now }) {
   const { event, unreadCount } = booking;
   const detail = joinDetails(formatCount(booking.partySize, "guest"), event?.title);
   const unreadLabel = unreadCount > 0 && formatCount(unreadCount, "new message");
+  const noticeLabel = describeNotice(booking)?.label;
   const hasStatusBadge = booking.status !== "confirmed";
   const labels = [
     booking.guestName,
@@ -23,6 +24,7 @@ export default function VenueBookingCard({ booking, now }) {
     booking.time,
     detail,
     STATUS_LABELS[getDisplayStatus(booking, now)],
+    noticeLabel,
     unreadLabel,
   ];
 
@@ -39,9 +41,10 @@ export default function VenueBookingCard({ booking, now }) {
               “{booking.note}”
             </AppText>
           )}
-          {(hasStatusBadge || unreadLabel) && (
+          {(hasStatusBadge || noticeLabel || unreadLabel) && (
             <View className="mt-1 flex-row flex-wrap gap-1.5">
               {hasStatusBadge && <BookingStatusBadge booking={booking} />}
+              {noticeLabel && <Badge tone="pending" icon="warning" label={noticeLabel} />}
               {unreadLabel && <Badge tone="brand" icon="chatbubble" label={unreadLabel} />}
             </View>
           )}

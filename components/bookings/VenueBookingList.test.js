@@ -2,6 +2,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 
 import { advanceTime, emitFrame, mockApi, renderWithProviders } from "../../dev/testing";
 import { buildBooking, buildPage } from "../../dev/testing/bookings";
+import { REFETCH_DELAY_MS } from "../../lib/hooks/frameRefetch";
 import VenueBookingList from "./VenueBookingList";
 
 const LIST_PATH = "/venues/venue-1/bookings";
@@ -79,7 +80,7 @@ test.each([
   await advanceTime(500);
   replyWithBookings([karimRequest]);
   await emitFrame({ type: "booking.status", bookingId: nadiaRequest.id, status: "cancelled" });
-  await advanceTime(1);
+  await advanceTime(REFETCH_DELAY_MS + 1);
   await advanceTime(delayMs);
 
   await pressControl("button", "Confirm Karim Odell");
@@ -149,4 +150,10 @@ test("loads the next page of past bookings", async () => {
   await pressControl("button", "Show more bookings");
 
   expect(await screen.findByText("Karim Odell")).toBeOnTheScreen();
+});
+
+test("a confirmed table shows that its night is cancelled", async () => {
+  await renderList([buildBooking({ status: "confirmed", notice: "event_cancelled" })], "confirmed");
+
+  expect(await screen.findByText("Night cancelled")).toBeOnTheScreen();
 });

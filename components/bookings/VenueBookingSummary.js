@@ -17,7 +17,7 @@ export default function VenueBookingSummary({ booking, detail, now, children }) 
       </View>
       <View className="w-px self-stretch bg-divider" />
       <View className="flex-1 gap-0.5">
-        <AppText variant="item" numberOfLines={2}>
+        <AppText variant="item" numberOfLines={2} className="text-left">
           {booking.guestName}
         </AppText>
         <AppText variant="detail" color="foregroundMuted">

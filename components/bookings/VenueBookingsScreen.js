@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useWindowDimensions } from "react-native";
 
 import { useRequestCounts } from "../../lib/hooks/venueBookings";
 import { useCurrentVenue } from "../../lib/hooks/venues";
@@ -7,10 +8,14 @@ import ScreenTitle from "../ui/ScreenTitle";
 import SegmentedControl from "../ui/SegmentedControl";
 import VenueBookingList from "./VenueBookingList";
 
+// Below this width the count would wrap in its segment. The tab bar shows it too.
+const MIN_COUNT_WINDOW_WIDTH = 360;
+
 export default function VenueBookingsScreen({ view: viewParameter }) {
   const venue = useCurrentVenue();
   const requestCounts = useRequestCounts();
-  const requestCount = requestCounts[venue.id];
+  const { width, fontScale } = useWindowDimensions();
+  const requestCount = width / fontScale >= MIN_COUNT_WINDOW_WIDTH && requestCounts[venue.id];
   const hasSeveralVenues = Object.keys(requestCounts).length > 1;
   const options = [
     { value: "requests", label: requestCount ? `Requests ${requestCount}` : "Requests" },

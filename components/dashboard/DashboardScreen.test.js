@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import DashboardRoute from "../../app/venue/(tabs)/dashboard";
 import { advanceTime, emitFrame, mockApi, renderWithProviders, setOnline } from "../../dev/testing";
 import { addDays, MINUTE_MS } from "../../lib/domain/dubaiTime";
-import { REFETCH_DELAY_MS } from "../../lib/hooks/results";
+import { REFETCH_DELAY_MS } from "../../lib/hooks/frameRefetch";
 import { CurrentVenueContext } from "../../lib/hooks/venues";
 
 const VENUE = { id: "heron", name: "Copper Heron", status: "active" };

@@ -21,7 +21,7 @@ export default function RankingList({ title, fill, items }) {
             aria-label={`${item.title}, ${item.countLabel}, ${item.detail}`}
             className="gap-1.5"
           >
-            <AppText variant="item" numberOfLines={2}>
+            <AppText variant="item" numberOfLines={2} className="text-left">
               {item.title}
             </AppText>
             <View className="h-1.5 overflow-hidden rounded-cornerFull bg-track">

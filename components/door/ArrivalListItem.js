@@ -85,6 +85,7 @@ export default function ArrivalListItem({ booking, style }) {
           variant="item"
           color={isExpected ? "foreground" : "foregroundMuted"}
           numberOfLines={4}
+          className="text-left"
         >
           {booking.guestName}
         </AppText>

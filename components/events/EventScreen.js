@@ -23,11 +23,13 @@ import EventFallback from "./EventFallback";
 import EventHeader from "./EventHeader";
 import FactRow from "./FactRow";
 import HeroScreen from "./HeroScreen";
+import { useMapLink } from "./mapLink";
 
 const BUTTON_ICON_MIN_WIDTH = 375;
 
 function EventFacts({ event, now }) {
   const { venue } = event;
+  const openMap = useMapLink({ venueId: venue.id, eventId: event.id });
 
   return (
     <View>
@@ -41,7 +43,7 @@ function EventFacts({ event, now }) {
         title={venue.name}
         detail={formatAddress(venue)}
         actionLabel="Show on the map"
-        onPress={() => router.dismissTo(`/map?venueId=${venue.id}&eventId=${event.id}`)}
+        onPress={openMap}
       />
       {Boolean(event.description) && (
         <AppText color="foregroundMuted" className="mt-1.5">

@@ -8,6 +8,7 @@ import {
   toJanuaryInstant,
 } from "../../dev/testing/listings";
 import { queryClient } from "../../lib/hooks/queryClient";
+import { enterVenueMode } from "../../lib/session/venueMode";
 import EventScreen from "./EventScreen";
 import { POSTERS } from "./posters";
 
@@ -115,4 +116,12 @@ test("the poster replaces a photo that fails to load", async () => {
   fireEvent(getCoverImages()[0], "error", { nativeEvent: { error: "404" } });
 
   expect(getCoverImages()[0]).toHaveProp("source", [POSTERS.live_music[5]]);
+});
+
+test("in venue mode, which has no Map tab, the address is not a link", async () => {
+  enterVenueMode();
+  await renderEvent();
+
+  expect(screen.getByText("Level 9, Marasi Drive, Business Bay")).toBeVisible();
+  expect(screen.queryByRole("button", { name: /Show on the map/ })).toBeNull();
 });

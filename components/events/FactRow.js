@@ -13,9 +13,11 @@ export default function FactRow({ icon, title, detail, actionLabel, onPress }) {
       <Icon name={icon} size={22} color="foregroundMuted" />
       <View className="flex-1">
         <AppText variant="item">{title}</AppText>
-        <AppText variant="detail" color="foregroundMuted">
-          {detail}
-        </AppText>
+        {Boolean(detail) && (
+          <AppText variant="detail" color="foregroundMuted">
+            {detail}
+          </AppText>
+        )}
       </View>
     </>
   );

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { View } from "react-native";
 
 import { getTimeZoneLabel } from "../../lib/domain/dubaiTime";
@@ -19,9 +18,11 @@ import EventHeader from "./EventHeader";
 import FactRow from "./FactRow";
 import HeroScreen from "./HeroScreen";
 import ListingRowList from "./ListingRowList";
+import { useMapLink } from "./mapLink";
 
 function VenueSummary({ query, cover, hasEvents, now }) {
   const venue = query.data;
+  const openMap = useMapLink({ venueId: venue.id });
 
   return (
     <>
@@ -36,8 +37,8 @@ function VenueSummary({ query, cover, hasEvents, now }) {
         <FactRow
           icon="location-outline"
           title={formatAddress(venue)}
-          detail="Show on the map"
-          onPress={() => router.dismissTo(`/map?venueId=${venue.id}`)}
+          detail={openMap && "Show on the map"}
+          onPress={openMap}
         />
         <OfferSection offers={venue.offers} venue={venue} cover={cover} now={now} />
         <SectionTitle title="Coming nights" detail={getTimeZoneLabel(now) ?? undefined} />

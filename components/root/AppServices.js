@@ -1,4 +1,4 @@
-import { usePathname } from "expo-router";
+import { usePathname, useSegments } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { useAdapters } from "../../lib/hooks/adapters";
@@ -7,6 +7,7 @@ import { useRealtimeConnection } from "../../lib/hooks/realtime";
 import { useRequireSignIn } from "../../lib/hooks/signIn";
 import { useIsSignedIn } from "../../lib/session/account";
 import { useDoorStore } from "../../lib/session/door";
+import { useVenueModeStore } from "../../lib/session/venueMode";
 import AccountNotifications from "../notifications/AccountNotifications";
 
 /**
@@ -19,6 +20,8 @@ export default function AppServices() {
   const isDoorMode = useDoorStore((state) => Boolean(state.doorToken));
   const requireSignIn = useRequireSignIn();
   const pathname = usePathname();
+  const [section] = useSegments();
+  const isRedirecting = useVenueModeStore((state) => state.isVenueMode) && section === "(tabs)";
 
   // A second copy of the visible screen would make Back appear to do nothing.
   function openUrl(url) {
@@ -27,7 +30,10 @@ export default function AppServices() {
   const handleTap = useEffectEvent(openUrl);
 
   useRealtimeConnection();
-  useEffect(() => notifications.subscribeToTaps((url) => handleTap(url)), [notifications]);
+  useEffect(() => {
+    // The guest tabs' redirect to venue mode would replace the screen that a launch tap opens.
+    if (!isRedirecting) return notifications.subscribeToTaps((url) => handleTap(url));
+  }, [notifications, isRedirecting]);
   useEffect(() => {
     removeExpiredQueries();
   }, []);

@@ -4,6 +4,7 @@ import { useLayoutEffect } from "react";
 
 import { findCurrentVenue } from "../../lib/domain/venues";
 import { useRealtimeRoom } from "../../lib/hooks/realtime";
+import { useRequestCountRefetch } from "../../lib/hooks/venueBookings";
 import {
   CurrentVenueContext,
   useManagedVenuesQuery,
@@ -73,6 +74,7 @@ function CurrentVenueProvider({ children }) {
   const selectedVenueId = useVenueModeStore((state) => state.venueId);
   const venue = findCurrentVenue(query.data ?? [], selectedVenueId);
   useVenueRefetchOnRefusal();
+  useRequestCountRefetch();
 
   if (!venue) {
     return (

@@ -20,7 +20,9 @@ function VenueSummary({ venue }) {
     <View className="flex-row items-center gap-3.5">
       <EventCover event={{ id: venue.id, photoUrl: venue.photos[0] }} size={64} />
       <View className="flex-1">
-        <AppText variant="section">{venue.name}</AppText>
+        <AppText variant="section" className="text-left">
+          {venue.name}
+        </AppText>
         <AppText variant="detail" color="foregroundMuted">
           {describeVenue(venue)}
         </AppText>

@@ -25,7 +25,9 @@ function VenueOption({ venue, requestCount, isSelected, onPress }) {
     >
       <EventCover event={{ id: venue.id, photoUrl: venue.photos[0] }} size={64} />
       <View className="flex-1 gap-0.5">
-        <AppText variant="item">{venue.name}</AppText>
+        <AppText variant="item" className="text-left">
+          {venue.name}
+        </AppText>
         <AppText variant="detail" color="foregroundMuted">
           {describeVenue(venue)}
         </AppText>

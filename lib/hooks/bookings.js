@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tansta
 
 import { createBooking, fetchBooking, fetchBookings, updateBooking } from "../api/bookings";
 import { useIsSignedIn } from "../session/account";
+import { useFrameRefetch } from "./frameRefetch";
 import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
 import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
 import { useRealtimeFrame } from "./realtime";
@@ -16,22 +17,16 @@ export const buildListFilter = (side) => ({
   predicate: (query) => query.meta?.bookingSide === side,
 });
 
-/** Refetches queryKey after each change to a booking's status or unread count. */
-export function useBookingListRefresh(queryKey) {
-  const queryClient = useQueryClient();
-  const refreshList = () => refreshQueries(queryClient, { queryKey });
-  useRealtimeFrame("booking.status", refreshList);
-  useRealtimeFrame("message", refreshList);
-  useRealtimeFrame("message.read", refreshList);
+/** True for a frame that changes a booking's status or unread count. */
+export function isBookingListFrame({ type }) {
+  return ["booking.status", "message", "message.read"].includes(type);
 }
 
 /** @param {"upcoming" | "past"} period */
 export function useBookingListQuery(period) {
-  const queryClient = useQueryClient();
   const isSignedIn = useIsSignedIn();
   const queryKey = ["bookings", "list", period];
-  useBookingListRefresh(queryKey);
-  useRealtimeFrame("redemption", () => refreshQueries(queryClient, { queryKey }));
+  useFrameRefetch(queryKey, (frame) => isBookingListFrame(frame) || frame.type === "redemption");
 
   return useInfiniteQuery({
     ...PAGED_LIST_OPTIONS,

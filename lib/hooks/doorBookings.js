@@ -6,9 +6,10 @@ import { getNight } from "../domain/dubaiTime";
 import { callWithDoorToken, useDoorStore } from "../session/door";
 import { useDoorQueueStore } from "../session/doorQueue";
 import { useNow } from "./clock";
+import { useFrameRefetch } from "./frameRefetch";
 import { ACCOUNT_OFFLINE_OPTIONS, queryClient } from "./queryClient";
 import { refreshQueries } from "./queryHelpers";
-import { useRealtimeFrame, useRealtimeRoom } from "./realtime";
+import { useRealtimeRoom } from "./realtime";
 
 const DOOR_BOOKINGS_KEY = ["doorBookings"];
 
@@ -34,7 +35,7 @@ export function useDoorBookings() {
   });
 
   useRealtimeRoom("door", venueId, refetchDoorBookings);
-  useRealtimeFrame("booking.status", refetchDoorBookings);
+  useFrameRefetch(DOOR_BOOKINGS_KEY, ({ type }) => type === "booking.status");
 
   return { query, bookings: query.data && applyQueuedArrivals(query.data, queuedItems) };
 }

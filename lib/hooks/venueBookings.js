@@ -1,10 +1,10 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
 import { fetchRequestCounts, fetchVenueBookings } from "../api/bookings";
 import { MINUTE_MS } from "../domain/dubaiTime";
-import { getVenueBookingsKey, REQUEST_COUNTS_KEY, useBookingListRefresh } from "./bookings";
-import { PAGED_LIST_OPTIONS, refreshQueries } from "./queryHelpers";
-import { useRealtimeFrame } from "./realtime";
+import { getVenueBookingsKey, isBookingListFrame, REQUEST_COUNTS_KEY } from "./bookings";
+import { useFrameRefetch } from "./frameRefetch";
+import { PAGED_LIST_OPTIONS } from "./queryHelpers";
 
 const NO_COUNTS = {};
 
@@ -15,12 +15,13 @@ function indexByVenueId(counts) {
   return Object.fromEntries(counts.map(({ venueId, requestCount }) => [venueId, requestCount]));
 }
 
+/** Keeps every useRequestCounts current. Mounted once, by VenueGate. */
+export function useRequestCountRefetch() {
+  useFrameRefetch(REQUEST_COUNTS_KEY, ({ type }) => type === "booking.status");
+}
+
 /** Returns { [venueId]: count } of the waiting requests at each of the manager's venues. */
 export function useRequestCounts() {
-  const queryClient = useQueryClient();
-  useRealtimeFrame("booking.status", () =>
-    refreshQueries(queryClient, { queryKey: REQUEST_COUNTS_KEY }),
-  );
   const query = useQuery({
     queryKey: REQUEST_COUNTS_KEY,
     queryFn: fetchRequestCounts,
@@ -33,7 +34,7 @@ export function useRequestCounts() {
 /** @param {"requests" | "confirmed" | "past"} view */
 export function useVenueBookingsQuery(venueId, view) {
   const queryKey = getVenueBookingsKey(venueId, view);
-  useBookingListRefresh(queryKey);
+  useFrameRefetch(queryKey, isBookingListFrame);
 
   return useInfiniteQuery({
     ...PAGED_LIST_OPTIONS,

@@ -47,7 +47,7 @@ export default function ManagedEventItem({ event, photoUrl, now, onPress, onShow
           </EventCover>
         </View>
         <View className="flex-1">
-          <AppText variant="item" numberOfLines={2} className="pr-8">
+          <AppText variant="item" numberOfLines={2} className="pr-8 text-left">
             {event.title}
           </AppText>
           <AppText variant="detail" color="foregroundMuted" weight={600} tabular>

@@ -43,7 +43,11 @@ export default function ManagedOfferItem({ offer, now }) {
         className="flex-1 gap-1 p-4"
         onPress={() => router.push(`/venue/offer/${offer.id}`)}
       >
-        <AppText variant="item" color={state === "running" ? "offer" : "foreground"}>
+        <AppText
+          variant="item"
+          className="text-left"
+          color={state === "running" ? "offer" : "foreground"}
+        >
           {offer.title}
         </AppText>
         <AppText variant="detail" color="foregroundMuted">
