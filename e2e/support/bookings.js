@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-export const FRIDAY_NIGHT = "2027-01-15";
+const FRIDAY_NIGHT = "2027-01-15";
 
 /** Returns { venueId, eventId } of the seeded Oud After Dark on FRIDAY_NIGHT. */
 export async function findFridayEvent(api) {

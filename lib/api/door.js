@@ -2,7 +2,7 @@ import { httpClient } from "./client";
 
 /** @typedef {import("./schema").components["schemas"]} Schemas */
 
-export const REDEMPTION_TIMEOUT_MS = 3000;
+const REDEMPTION_TIMEOUT_MS = 3000;
 export const MAX_SYNC_ITEM_COUNT = 20;
 
 function buildDoorConfig(doorToken) {

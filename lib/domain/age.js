@@ -4,7 +4,7 @@ import { getDubaiDate } from "./dubaiTime";
 
 /** @typedef {{ day: string, month: string, year: string }} DateParts */
 
-export const MINIMUM_AGE = 21;
+const MINIMUM_AGE = 21;
 const MAXIMUM_AGE = 120;
 const MONTH_NAMES = [
   "January",

@@ -9,8 +9,8 @@ import {
   toNightInstant,
 } from "./dubaiTime";
 
-export const MAX_DAYS_AHEAD = 30;
-export const TIME_COLUMN_COUNT = 4;
+const MAX_DAYS_AHEAD = 30;
+const TIME_COLUMN_COUNT = 4;
 
 const SLOT_INTERVAL_MS = 30 * MINUTE_MS;
 // Three rows, whose last cell is "Other".

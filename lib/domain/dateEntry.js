@@ -14,7 +14,7 @@ const SEPARATOR_AT_END = /[\s./,-]$/;
  * A numeric date is read day first, as is usual in Dubai.
  * @returns {DateParts | null}
  */
-export function parsePastedDate(text) {
+function parsePastedDate(text) {
   const normalizedText = normalizeDigits(text);
   const numbers = normalizedText.match(/[0-9]+/g) ?? [];
   const namedMonth = (normalizedText.match(/[a-z]+/gi) ?? []).map(parseMonthName).find(Boolean);

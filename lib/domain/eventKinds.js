@@ -11,7 +11,3 @@ const EVENT_KINDS_BY_VALUE = Object.fromEntries(EVENT_KINDS.map((kind) => [kind.
 export function getEventKindLabel(kind) {
   return EVENT_KINDS_BY_VALUE[kind].label;
 }
-
-export function getEventKindIcon(kind) {
-  return EVENT_KINDS_BY_VALUE[kind].icon;
-}

@@ -9,12 +9,12 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 // Zero-width and direction marks, which pasted text carries invisibly.
 const FORMAT_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 
-export function normalizeEmail(text) {
+function normalizeEmail(text) {
   return normalizeDigits(text).replace(FORMAT_CHARACTERS, "").trim().toLowerCase();
 }
 
 /** Reads a code from typed or pasted text, such as "409 218" or a whole line of the email. */
-export function extractCode(text) {
+function extractCode(text) {
   const standaloneCode = normalizeDigits(text).match(/\b[0-9]{6}\b/);
   return standaloneCode?.[0] ?? extractDigits(text).slice(0, CODE_LENGTH);
 }

@@ -10,7 +10,7 @@ import {
 /** @typedef {"tonight" | "weekend" | "live"} Slot */
 
 /** Listings can be browsed as far ahead as a table can be booked. */
-export const MAX_NIGHTS_AHEAD = 30;
+const MAX_NIGHTS_AHEAD = 30;
 
 const ISO_FRIDAY = 5;
 const WEEKEND_DAY_COUNT = 3;

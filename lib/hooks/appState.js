@@ -5,7 +5,7 @@ export function isAppActive() {
   return AppState.currentState !== "background" && AppState.currentState !== "inactive";
 }
 
-export function subscribeToAppState(listener) {
+function subscribeToAppState(listener) {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
 }

@@ -9,7 +9,7 @@ import { updateCachedDoorBooking } from "./doorBookings";
 import { useIsOnline } from "./network";
 import { useRealtimeStatus } from "./realtime";
 
-export const UNDO_DURATION_MS = 5000;
+const UNDO_DURATION_MS = 5000;
 const RETRY_INTERVAL_MS = 10_000;
 
 export function syncDoorQueue() {

@@ -91,7 +91,7 @@ function useRolloverRefetch(query, slot, now) {
 }
 
 /** Returns the listings that are in slot by the corrected clock, sorted by startsAt. */
-export function useSlotListings(slot, kinds = ALL_KINDS) {
+function useSlotListings(slot, kinds = ALL_KINDS) {
   const query = useQuery(buildSlotQueryOptions(slot));
   const now = useNow();
   useRolloverRefetch(query, slot, now);

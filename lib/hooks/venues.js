@@ -6,7 +6,7 @@ import { deletePhoto, fetchManagedVenues, reorderPhotos, updateVenue } from "../
 import { getPhotoId } from "../domain/photos";
 import { ACCOUNT_OFFLINE_OPTIONS } from "./queryClient";
 
-export const MANAGED_VENUES_KEY = ["managedVenues"];
+const MANAGED_VENUES_KEY = ["managedVenues"];
 
 const ACCESS_REFUSAL_CODES = ["not_venue_manager", "venue_not_active"];
 
