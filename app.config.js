@@ -77,7 +77,6 @@ module.exports = {
     ],
   },
   plugins: [
-    withLeftToRightLayout,
     ["expo-router", { sitemap: false }],
     "expo-background-task",
     "expo-font",
@@ -120,6 +119,7 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    withLeftToRightLayout,
   ],
   extra: { apiUrl, mapboxAccessToken: process.env.MAPBOX_ACCESS_TOKEN ?? "" },
 };
