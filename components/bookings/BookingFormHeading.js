@@ -6,12 +6,13 @@ import { formatAddress } from "../../lib/domain/listings";
 import EventCover from "../events/EventCover";
 import AppText from "../ui/AppText";
 
-function describeSubject({ venue, event, night }) {
-  if (!event) return formatAddress(venue);
-  if (isEventOnNight(event, night)) {
-    return `${event.title} · ${formatTimeRange(event.startsAt, event.endsAt)}`;
-  }
-  return `${event.title} is on another night: ${formatDayAndTime(event.startsAt)}`;
+// The hours have their own line: after an Arabic title, "21:00–01:00" would be laid out reversed.
+function listDetailLines({ venue, event, night }) {
+  if (!event) return [formatAddress(venue)];
+  const timing = isEventOnNight(event, night)
+    ? formatTimeRange(event.startsAt, event.endsAt)
+    : `On another night: ${formatDayAndTime(event.startsAt)}`;
+  return [event.title, timing];
 }
 
 export default function BookingFormHeading({ venue, event, night }) {
@@ -23,9 +24,11 @@ export default function BookingFormHeading({ venue, event, night }) {
         <AppText role="heading" variant="headline" numberOfLines={2}>
           {venue.name}
         </AppText>
-        <AppText variant="detail" color="foregroundMuted" numberOfLines={3}>
-          {describeSubject({ venue, event, night })}
-        </AppText>
+        {listDetailLines({ venue, event, night }).map((line) => (
+          <AppText key={line} variant="detail" color="foregroundMuted" numberOfLines={2}>
+            {line}
+          </AppText>
+        ))}
       </View>
     </View>
   );

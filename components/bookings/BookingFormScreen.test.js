@@ -74,6 +74,12 @@ test("another night names the event's repetition on that night", async () => {
   expect(listRequests()[0]).toMatchObject({ eventId: "event-2", date: "2027-01-16" });
 });
 
+test("the event's hours are a text of their own, apart from its title", async () => {
+  await renderForm();
+
+  expect(screen.getByText("21:00–01:00")).toBeOnTheScreen();
+});
+
 test("Other accepts a time outside the event's hours", async () => {
   await renderForm();
 

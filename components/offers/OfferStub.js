@@ -8,11 +8,14 @@ import AppText from "../ui/AppText";
 import { useTicketColor, useTicketWidth } from "./ticketStyle";
 
 const FULL_COVER_MIN_WIDTH = 320;
+// A longer title is set smaller, so that it does not push the code off the screen.
+const MAX_HEADLINE_LENGTH = 24;
 
 /** The top of the ticket, which names the offer in every state. */
 export default function OfferStub({ offer, cover, now }) {
   const validity = formatOfferValidity(offer, now);
   const backgroundColor = useTicketColor();
+  const titleVariant = offer.title.length > MAX_HEADLINE_LENGTH ? "item" : "headline";
   const coverSize = useTicketWidth() < FULL_COVER_MIN_WIDTH ? 56 : 84;
 
   return (
@@ -21,10 +24,10 @@ export default function OfferStub({ offer, cover, now }) {
       style={{ backgroundColor }}
     >
       <View className="flex-1">
-        <AppText role="heading" aria-level={2} variant="headline" color="ink" className="mb-1">
+        <AppText role="heading" aria-level={2} variant={titleVariant} color="ink" className="mb-1">
           {offer.title}
         </AppText>
-        <AppText variant="label" color="ink">
+        <AppText variant="label" color="ink" numberOfLines={1}>
           {offer.venue.name}
         </AppText>
         <AppText variant="detail" color="inkMuted">

@@ -17,7 +17,7 @@ export function describeSavings({ monthSavedAmount, totalSavedAmount }) {
 /** This month's and all-time savings on the maroon card. */
 export default function SavingsSummary({ savings }) {
   const palette = usePalette();
-  const markSize = useWindowDimensions().width < FULL_MARK_MIN_WIDTH ? 56 : 104;
+  const markSize = useWindowDimensions().width < FULL_MARK_MIN_WIDTH ? 40 : 104;
 
   return (
     <StyledGradient

@@ -21,7 +21,6 @@ export default function PlanHeading({ title, status, isLive = false, icon, onOpe
         <AppText variant="label" className="flex-1">
           {status}
         </AppText>
-        <TimeZoneNote />
         {onOpenMenu && (
           <IconButton
             variant="plain"
@@ -32,6 +31,7 @@ export default function PlanHeading({ title, status, isLive = false, icon, onOpe
           />
         )}
       </View>
+      <TimeZoneNote className="mb-3 self-start" />
     </View>
   );
 }
