@@ -45,8 +45,8 @@ async function enterDoorMode() {
 }
 
 test("a session that expired in the background opens sign-in in the foreground", async () => {
-  // The reminder synchronization also starts in the foreground, and logs its 401.
-  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  // Without a booking list no reminders are synchronized, so only the profile query requests /me.
+  mockApi.onGet("/bookings").networkError();
   await renderSignedInProfile();
   await setAppState("background");
   mockApi.onGet("/me").reply(401, buildRefusal("not_signed_in"));
