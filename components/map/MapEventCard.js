@@ -46,6 +46,11 @@ export default function MapEventCard({ card, location, now, onPress }) {
   ]
     .filter(Boolean)
     .join(", ");
+  const distanceLabel = Boolean(distance) && (
+    <AppText variant="label" tabular {...TEXT_PROPS} className="shrink-0">
+      {distance}
+    </AppText>
+  );
 
   return (
     <Card
@@ -71,9 +76,18 @@ export default function MapEventCard({ card, location, now, onPress }) {
           <AppText variant="detail" color="foregroundMuted" {...TEXT_PROPS}>
             {formatVenueLine(listing)}
           </AppText>
-          <AppText variant="detail" color="foregroundMuted" tabular {...TEXT_PROPS}>
-            {formatHours(listing, now)}
-          </AppText>
+          <View className="flex-row items-center justify-between gap-2">
+            <AppText
+              variant="detail"
+              color="foregroundMuted"
+              tabular
+              {...TEXT_PROPS}
+              className="shrink"
+            >
+              {formatHours(listing, now)}
+            </AppText>
+            {isNarrow && distanceLabel}
+          </View>
         </View>
         <View className="min-h-6 flex-row items-center justify-between gap-2">
           <View className="shrink">
@@ -85,11 +99,7 @@ export default function MapEventCard({ card, location, now, onPress }) {
               </AppText>
             )}
           </View>
-          {distance && (
-            <AppText variant="label" tabular {...TEXT_PROPS} className="shrink-0">
-              {distance}
-            </AppText>
-          )}
+          {!isNarrow && distanceLabel}
         </View>
       </View>
     </Card>

@@ -68,6 +68,15 @@ queryClient.getQueryCache().subscribe(({ action, query }) => {
   }
 });
 
+// A withdrawn event, venue or offer must not reappear from the cache once the device is offline.
+queryClient.getQueryCache().subscribe(({ action, query }) => {
+  const isNotFound = action?.type === "error" && action.error.response?.status === 404;
+  if (isNotFound && query.options.persister === publicPersister.persisterFn) {
+    query.setState({ data: undefined });
+    publicPersister.removeQueries({ queryKey: query.queryKey, exact: true });
+  }
+});
+
 /** Removes every query that is not public, from memory and from the device. */
 export async function clearAccountQueries() {
   queryClient.removeQueries({
