@@ -44,7 +44,7 @@ export default function VenueBookingCard({ booking, now }) {
           {(hasStatusBadge || noticeLabel || unreadLabel) && (
             <View className="mt-1 flex-row flex-wrap gap-1.5">
               {hasStatusBadge && <BookingStatusBadge booking={booking} />}
-              {noticeLabel && <Badge tone="pending" icon="warning" label={noticeLabel} />}
+              {noticeLabel && <Badge tone="pending" label={noticeLabel} />}
               {unreadLabel && <Badge tone="brand" icon="chatbubble" label={unreadLabel} />}
             </View>
           )}

@@ -1,21 +1,18 @@
 import { router } from "expo-router";
-import { useWindowDimensions } from "react-native";
 
 import { useRequestCounts } from "../../lib/hooks/venueBookings";
 import { useCurrentVenue } from "../../lib/hooks/venues";
 import Screen from "../ui/Screen";
 import ScreenTitle from "../ui/ScreenTitle";
 import SegmentedControl from "../ui/SegmentedControl";
+import { useIsNarrowWindow } from "../ui/windowWidth";
 import VenueBookingList from "./VenueBookingList";
-
-// Below this width the count would wrap in its segment. The tab bar shows it too.
-const MIN_COUNT_WINDOW_WIDTH = 360;
 
 export default function VenueBookingsScreen({ view: viewParameter }) {
   const venue = useCurrentVenue();
   const requestCounts = useRequestCounts();
-  const { width, fontScale } = useWindowDimensions();
-  const requestCount = width / fontScale >= MIN_COUNT_WINDOW_WIDTH && requestCounts[venue.id];
+  // On a narrow window the count would wrap in its segment. The tab bar shows it too.
+  const requestCount = !useIsNarrowWindow() && requestCounts[venue.id];
   const hasSeveralVenues = Object.keys(requestCounts).length > 1;
   const options = [
     { value: "requests", label: requestCount ? `Requests ${requestCount}` : "Requests" },

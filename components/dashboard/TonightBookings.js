@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { formatCount } from "../../lib/domain/text";
 import { useRequestCounts } from "../../lib/hooks/venueBookings";
@@ -7,9 +7,9 @@ import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import PressableScale from "../ui/PressableScale";
+import { useIsNarrowWindow } from "../ui/windowWidth";
 
 const ONE_LINE_STATUS_COUNT = 4;
-const ONE_LINE_LEGEND_WIDTH = 360;
 
 const STATUSES = [
   { key: "arrived", label: "Arrived", fill: "bg-foreground" },
@@ -32,13 +32,13 @@ function ProportionBar({ statuses }) {
   );
 }
 
-function getLegendItemClass(statusCount, { width, fontScale }) {
-  if (width / fontScale < ONE_LINE_LEGEND_WIDTH) return "w-1/2";
+function getLegendItemClass(statusCount, isNarrow) {
+  if (isNarrow) return "w-1/2";
   return statusCount > ONE_LINE_STATUS_COUNT ? "w-1/3" : "";
 }
 
 function StatusLegend({ statuses }) {
-  const itemClass = getLegendItemClass(statuses.length, useWindowDimensions());
+  const itemClass = getLegendItemClass(statuses.length, useIsNarrowWindow());
   return (
     <View className={`flex-row flex-wrap gap-y-2.5 ${itemClass ? "" : "justify-between"}`}>
       {statuses.map(({ key, label, fill, count }) => (

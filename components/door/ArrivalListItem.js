@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { formatTime } from "../../lib/domain/dubaiTime";
 import { formatCount, joinDetails } from "../../lib/domain/text";
@@ -7,9 +7,7 @@ import { playSelectionHaptic, playSuccessHaptic } from "../../lib/theme/haptics"
 import ActionButton from "../ui/ActionButton";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
-
-// Below this width the time moves under the name, which would otherwise break inside words.
-const MIN_TIME_COLUMN_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from "../ui/windowWidth";
 
 function ArrivalButton({ booking }) {
   const { id, guestName, isUndoable } = booking;
@@ -59,8 +57,8 @@ function ArrivalTime({ booking }) {
 }
 
 export default function ArrivalListItem({ booking, style }) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasTimeColumn = width / fontScale >= MIN_TIME_COLUMN_WINDOW_WIDTH;
+  // On a narrow window the time moves under the name, which would otherwise break inside words.
+  const hasTimeColumn = !useIsNarrowWindow();
   const isExpected = booking.status === "confirmed";
   const time = formatTime(booking.startsAt);
   const detailPrefix = booking.isUndoable ? "Arrived" : !hasTimeColumn && time;

@@ -10,13 +10,7 @@ export const FOOTER_PADDING = 12;
 export const FooterButtonContext = createContext(false);
 
 /** The pinned bar of at most two buttons, the main one last. `notice` is shown above them. */
-export default function ActionFooter({
-  caption,
-  notice,
-  stacked = false,
-  className = "",
-  children,
-}) {
+export default function ActionFooter({ caption, notice, className = "", children }) {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -29,9 +23,9 @@ export default function ActionFooter({
           {caption}
         </AppText>
       )}
-      <View className={stacked ? "gap-2.5" : "flex-row items-center gap-2.5"}>
+      <View className="flex-row items-center gap-2.5">
         {Children.toArray(children).map((button) => (
-          <View key={button.key} className={stacked ? "" : "flex-1"}>
+          <View key={button.key} className="flex-1">
             <FooterButtonContext value>{button}</FooterButtonContext>
           </View>
         ))}

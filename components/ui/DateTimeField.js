@@ -22,8 +22,6 @@ export default function DateTimeField({
   onChange,
   mode = "datetime",
   formatValue = FORMATTERS[mode],
-  minimum,
-  maximum,
   error,
   hint,
   placeholder = "Choose",
@@ -57,8 +55,6 @@ export default function DateTimeField({
         title={label}
         mode={mode}
         value={value}
-        minimum={minimum}
-        maximum={maximum}
         onConfirm={onChange}
         onClose={() => setIsPickerVisible(false)}
       />

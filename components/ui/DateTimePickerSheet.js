@@ -8,19 +8,6 @@ import ActionButton from "./ActionButton";
 import AppText from "./AppText";
 import BottomSheet from "./BottomSheet";
 
-function toOptionalDate(instant) {
-  return instant ? new Date(instant) : undefined;
-}
-
-function toPickerOptions({ mode, value, minimum, maximum }) {
-  return {
-    mode,
-    value: new Date(value || minimum || getNow()),
-    minimumDate: toOptionalDate(minimum),
-    maximumDate: toOptionalDate(maximum),
-  };
-}
-
 /** Pickers keep the seconds of their initial value, which the user cannot see. */
 function toWholeMinute(date) {
   return new Date(Math.floor(date.getTime() / MINUTE_MS) * MINUTE_MS).toISOString();
@@ -62,13 +49,11 @@ export default function DateTimePickerSheet({
   title,
   mode = "datetime",
   value,
-  minimum,
-  maximum,
   onConfirm,
   onClose,
 }) {
   const { dateTimePicker } = useAdapters();
-  const options = toPickerOptions({ mode, value, minimum, maximum });
+  const options = { mode, value: new Date(value || getNow()) };
 
   function selectDate(date) {
     onConfirm(toWholeMinute(date));

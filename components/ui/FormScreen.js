@@ -10,13 +10,7 @@ import Screen from "./Screen";
 const CARET_CLEARANCE = 56;
 
 /** A screen that keeps the focused field and the footer above the keyboard. */
-export default function FormScreen({
-  header,
-  footer,
-  scrollRef,
-  contentClassName = "gap-4 px-5 pb-6 pt-2",
-  children,
-}) {
+export default function FormScreen({ header, footer, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   // The open keyboard covers the home indicator, so the footer's inset slides behind it.
@@ -33,7 +27,7 @@ export default function FormScreen({
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
-        <View className={`grow ${contentClassName}`}>{children}</View>
+        <View className="grow gap-4 px-5 pb-6 pt-2">{children}</View>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView

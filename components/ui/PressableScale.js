@@ -20,8 +20,6 @@ export default function PressableScale({
   role = "button",
   className = "",
   style,
-  onPressIn,
-  onPressOut,
   ...pressableProps
 }) {
   const isMotionReduced = useReducedMotion();
@@ -37,14 +35,8 @@ export default function PressableScale({
       role={role}
       className={`active:opacity-80 ${className}`}
       style={[style, scaleStyle]}
-      onPressIn={(event) => {
-        animateScale(PRESSED_SCALE);
-        onPressIn?.(event);
-      }}
-      onPressOut={(event) => {
-        animateScale(1);
-        onPressOut?.(event);
-      }}
+      onPressIn={() => animateScale(PRESSED_SCALE)}
+      onPressOut={() => animateScale(1)}
       {...pressableProps}
     />
   );

@@ -8,13 +8,15 @@ import AppText from "../ui/AppText";
 import CountBadge from "../ui/CountBadge";
 import Icon from "../ui/Icon";
 import PressableScale from "../ui/PressableScale";
+import { useIsNarrowWindow } from "../ui/windowWidth";
 import VenueSwitcherSheet from "./VenueSwitcherSheet";
 
 function VenueTitle({ name, subtitle, children }) {
+  const variant = useIsNarrowWindow() ? "section" : "headline";
   return (
     <>
       <View className="flex-row items-center gap-1.5">
-        <AppText role="heading" variant="headline" numberOfLines={2} className="shrink">
+        <AppText role="heading" variant={variant} numberOfLines={2} className="shrink text-left">
           {name}
         </AppText>
         {children}
