@@ -24,6 +24,8 @@ export default function LiveRail({ listings, now, onSeeAll }) {
       />
       <FlashList
         horizontal
+        // Tiles beyond the screen are rendered again at each change of filter, so keep them few.
+        drawDistance={TILE_WIDTH / 2}
         data={listings.slice(-MAX_TILE_COUNT).reverse()}
         keyExtractor={(listing) => listing.id}
         renderItem={({ item }) => <EventTile listing={item} now={now} />}

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { formatDate, getNight, getTimeZoneLabel } from "../../lib/domain/dubaiTime";
 import { buildSlotRows } from "../../lib/domain/listingRows";
 import { formatNightTitle } from "../../lib/domain/listings";
 import { useListingFilterStore } from "../../lib/hooks/listingFilters";
-import { useFilteredListings, useSlotPrefetch } from "../../lib/hooks/listings";
+import { useSlotListings, useSlotPrefetch } from "../../lib/hooks/listings";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
@@ -33,7 +33,10 @@ function TonightHeader({ now, onOpenCalendar }) {
 }
 
 export default function TonightScreen() {
-  const { listings, query, now, slot, kinds } = useFilteredListings();
+  // Deferred, so that a tapped chip or segment is painted before the new rows are rendered.
+  const slot = useDeferredValue(useListingFilterStore((state) => state.slot));
+  const kinds = useDeferredValue(useListingFilterStore((state) => state.kinds));
+  const { listings, query, now } = useSlotListings(slot, kinds);
   const selectSlot = useListingFilterStore((state) => state.selectSlot);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const rows = useMemo(() => buildSlotRows(listings, slot, now), [listings, slot, now]);

@@ -4,7 +4,8 @@ import { View } from "react-native";
 
 import { getErrorMessage } from "../../lib/api/errors";
 import { useLinkedVenue } from "../../lib/hooks/linkedVenue";
-import { useFilteredListings } from "../../lib/hooks/listings";
+import { useListingFilterStore } from "../../lib/hooks/listingFilters";
+import { useSlotListings } from "../../lib/hooks/listings";
 import { useMapExplorer } from "../../lib/hooks/mapExplorer";
 import { useMapStatus } from "../../lib/hooks/mapStatus";
 import { useUserLocation } from "../../lib/hooks/userLocation";
@@ -18,7 +19,8 @@ import { useMapLayout } from "./mapLayout";
 /** @param {{ venueId?: string, eventId?: string }} props The venue that a link asks to show. */
 export default function MapScreen({ venueId, eventId }) {
   const isFocused = useIsFocused();
-  const { listings: slotListings, query, now, slot, kinds } = useFilteredListings();
+  const { slot, kinds } = useListingFilterStore();
+  const { listings: slotListings, query, now } = useSlotListings(slot, kinds);
   const location = useUserLocation(isFocused);
   const mapStatus = useMapStatus();
   const layout = useMapLayout();

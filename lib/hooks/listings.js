@@ -13,7 +13,6 @@ import { toServerTime } from "../api/serverClock";
 import { MINUTE_MS } from "../domain/dubaiTime";
 import { filterByKinds, filterBySlot, getSlotRange, hasEnded } from "../domain/slots";
 import { useNow } from "./clock";
-import { useListingFilterStore } from "./listingFilters";
 import { PUBLIC_OFFLINE_OPTIONS } from "./queryClient";
 
 const NO_LISTINGS = [];
@@ -91,7 +90,7 @@ function useRolloverRefetch(query, slot, now) {
 }
 
 /** Returns the listings that are in slot by the corrected clock, sorted by startsAt. */
-function useSlotListings(slot, kinds = ALL_KINDS) {
+export function useSlotListings(slot, kinds) {
   const query = useQuery(buildSlotQueryOptions(slot));
   const now = useNow();
   useRolloverRefetch(query, slot, now);
@@ -116,13 +115,6 @@ export function useNightListings(night, kinds = ALL_KINDS) {
     [query.data, now],
   );
   return { listings: useKindListings(nightListings, kinds), query, now };
-}
-
-/** Returns the listings for the segment and chips that the Tonight and Map tabs share. */
-export function useFilteredListings() {
-  const slot = useListingFilterStore((state) => state.slot);
-  const kinds = useListingFilterStore((state) => state.kinds);
-  return { ...useSlotListings(slot, kinds), slot, kinds };
 }
 
 /** Loads slot in the background, so that its segment opens at once and works offline. */
