@@ -3,6 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { useDoorBookings } from "../../lib/hooks/doorBookings";
+import { useIsVerifyingCode } from "../../lib/hooks/doorScanner";
 import { useDoorStore } from "../../lib/session/door";
 import ActionButton from "../ui/ActionButton";
 import Screen from "../ui/Screen";
@@ -23,6 +24,12 @@ export default function DoorScreen() {
   const venueName = useDoorStore((state) => state.pairing?.venueName);
   const { query, bookings } = useDoorBookings();
   const [panel, setPanel] = useState("scanner");
+  const isVerifyingCode = useIsVerifyingCode();
+
+  function selectPanel(nextPanel) {
+    // Unmounting the scanner would discard the verdict of the code that is being checked.
+    if (!isVerifyingCode) setPanel(nextPanel);
+  }
 
   const exitButton = (
     <ActionButton
@@ -41,7 +48,7 @@ export default function DoorScreen() {
         <SegmentedControl
           label="Door task"
           value={panel}
-          onChange={setPanel}
+          onChange={selectPanel}
           options={[
             { value: "scanner", label: "Scanner", icon: "scan-outline" },
             { value: "arrivals", label: formatArrivalsLabel(bookings), icon: "people" },

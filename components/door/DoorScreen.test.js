@@ -3,6 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { advanceTime, emitFrame, mockApi, renderWithProviders, setOnline } from "../../dev/testing";
 import {
   buildDoorBooking,
+  buildRedemptionResult,
   listPostedBodies,
   mockRedemptionSync,
   pairPhone,
@@ -159,4 +160,19 @@ describe("queued scans", () => {
 
     expect(screen.queryByText("1 refused")).toBeNull();
   });
+});
+
+test("a tap on Arrivals during a code check does not discard the verdict", async () => {
+  const response = [200, buildRedemptionResult()];
+  mockApi
+    .onPost("/redemptions")
+    .reply(() => new Promise((resolve) => setTimeout(resolve, 1000, response)));
+  await renderDoor();
+  fireEvent(screen.getByTestId("viewfinder"), "scan", QR_TEXT);
+  await advanceTime(10);
+
+  await press(/^Arrivals/, "tab");
+  await advanceTime(1100);
+
+  expect(screen.getByLabelText("Valid – 25% off food")).toBeOnTheScreen();
 });

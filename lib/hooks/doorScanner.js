@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useIsMutating, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useRef } from "react";
 
 import { getNow } from "../api/serverClock";
@@ -8,6 +8,7 @@ import { useAdapters } from "./adapters";
 import { useDoorQueue } from "./doorQueue";
 
 const CAMERA_PERMISSION_KEY = ["cameraPermission"];
+const VERIFICATION_KEY = ["codeVerification"];
 const RESCAN_DELAY_MS = 2000;
 
 /** status is "granted", "requestable", "denied", or undefined while it is being read. */
@@ -35,7 +36,7 @@ async function verifyCode(parsedCode) {
  * is ignored until dismissResult. A pending result is replaced once the queue has synced it.
  */
 export function useCodeVerification() {
-  const mutation = useMutation({ mutationFn: verifyCode });
+  const mutation = useMutation({ mutationKey: VERIFICATION_KEY, mutationFn: verifyCode });
   const { results: syncedResults } = useDoorQueue();
   // The camera repeats a code faster than state updates render.
   const isLockedRef = useRef(false);
@@ -69,4 +70,8 @@ export function useCodeVerification() {
   const syncedResult = syncedResults.find(({ id }) => id === mutation.data?.id);
   const result = storageFailure || (syncedResult ?? mutation.data);
   return { result, isChecking: mutation.isPending, submitCode, dismissResult };
+}
+
+export function useIsVerifyingCode() {
+  return useIsMutating({ mutationKey: VERIFICATION_KEY }) > 0;
 }
