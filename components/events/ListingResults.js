@@ -1,5 +1,5 @@
 import { useScrollToTop } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 
 import { toServerTime } from "../../lib/api/serverClock";
@@ -9,6 +9,8 @@ import PullToRefresh from "../ui/PullToRefresh";
 import RequestFailedLayout from "../ui/RequestFailedLayout";
 import ListingRowList from "./ListingRowList";
 import ListingSkeleton from "./ListingSkeleton";
+
+const SCROLLING_DRAW_DISTANCE = 250;
 
 /**
  * A listing query in each of its states: loading, failed, empty, cached and current.
@@ -24,6 +26,8 @@ export default function ListingResults({
   onSeeAllLive,
 }) {
   const listRef = useRef(null);
+  // Rows beyond the screen are rendered only once the guest scrolls, not at each change of filter.
+  const [scrolledFilterKey, setScrolledFilterKey] = useState(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -42,6 +46,8 @@ export default function ListingResults({
           now={now}
           onSeeAllLive={onSeeAllLive}
           refreshControl={refreshControl}
+          drawDistance={scrolledFilterKey === filterKey ? SCROLLING_DRAW_DISTANCE : 0}
+          onScroll={() => setScrolledFilterKey(filterKey)}
         />
       </>
     );

@@ -1,20 +1,18 @@
 import { router } from "expo-router";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 
 import { formatDate, getNight, getTimeZoneLabel } from "../../lib/domain/dubaiTime";
-import { buildSlotRows } from "../../lib/domain/listingRows";
 import { formatNightTitle } from "../../lib/domain/listings";
+import { useNow } from "../../lib/hooks/clock";
 import { useListingFilterStore } from "../../lib/hooks/listingFilters";
-import { useSlotListings, useSlotPrefetch } from "../../lib/hooks/listings";
+import { useSlotPrefetch } from "../../lib/hooks/listings";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
-import EmptyListings from "./EmptyListings";
-import { useEmptySlotAction } from "./emptySlot";
 import ListingFilters from "./ListingFilters";
-import ListingResults from "./ListingResults";
 import NightPickerSheet from "./NightPickerSheet";
+import SlotResults from "./SlotResults";
 
 function TonightHeader({ now, onOpenCalendar }) {
   return (
@@ -36,17 +34,12 @@ export default function TonightScreen() {
   // Deferred, so that a tapped chip or segment is painted before the new rows are rendered.
   const slot = useDeferredValue(useListingFilterStore((state) => state.slot));
   const kinds = useDeferredValue(useListingFilterStore((state) => state.kinds));
-  const { listings, query, now } = useSlotListings(slot, kinds);
+  const now = useNow();
   const selectSlot = useListingFilterStore((state) => state.selectSlot);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const rows = useMemo(() => buildSlotRows(listings, slot, now), [listings, slot, now]);
   useSlotPrefetch("weekend");
 
-  const openCalendar = () => setIsCalendarOpen(true);
-  const emptySlotAction = useEmptySlotAction({
-    actionLabel: "Pick another night",
-    onAction: openCalendar,
-  });
+  const openCalendar = useCallback(() => setIsCalendarOpen(true), []);
 
   function openNight(night) {
     setIsCalendarOpen(false);
@@ -61,15 +54,7 @@ export default function TonightScreen() {
     <Screen>
       <TonightHeader now={now} onOpenCalendar={openCalendar} />
       <ListingFilters />
-      <ListingResults
-        query={query}
-        rows={rows}
-        now={now}
-        filterKey={[slot, ...kinds].join()}
-        hasRail={slot === "tonight"}
-        onSeeAllLive={() => selectSlot("live")}
-        emptyState={<EmptyListings kinds={kinds} {...emptySlotAction} />}
-      />
+      <SlotResults slot={slot} kinds={kinds} onOpenCalendar={openCalendar} />
       <NightPickerSheet
         visible={isCalendarOpen}
         onSelect={openNight}
