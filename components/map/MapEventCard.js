@@ -46,11 +46,6 @@ export default function MapEventCard({ card, location, now, onPress }) {
   ]
     .filter(Boolean)
     .join(", ");
-  const distanceLabel = Boolean(distance) && (
-    <AppText variant="label" tabular {...TEXT_PROPS} className="shrink-0">
-      {distance}
-    </AppText>
-  );
 
   return (
     <Card
@@ -74,20 +69,11 @@ export default function MapEventCard({ card, location, now, onPress }) {
             {listing.title}
           </AppText>
           <AppText variant="detail" color="foregroundMuted" {...TEXT_PROPS}>
-            {formatVenueLine(listing)}
+            {isNarrow && distance ? `${distance} · ${listing.venueName}` : formatVenueLine(listing)}
           </AppText>
-          <View className="flex-row items-center justify-between gap-2">
-            <AppText
-              variant="detail"
-              color="foregroundMuted"
-              tabular
-              {...TEXT_PROPS}
-              className="shrink"
-            >
-              {formatHours(listing, now)}
-            </AppText>
-            {isNarrow && distanceLabel}
-          </View>
+          <AppText variant="detail" color="foregroundMuted" tabular {...TEXT_PROPS}>
+            {formatHours(listing, now)}
+          </AppText>
         </View>
         <View className="min-h-6 flex-row items-center justify-between gap-2">
           <View className="shrink">
@@ -99,7 +85,11 @@ export default function MapEventCard({ card, location, now, onPress }) {
               </AppText>
             )}
           </View>
-          {!isNarrow && distanceLabel}
+          {!isNarrow && distance && (
+            <AppText variant="label" tabular {...TEXT_PROPS} className="shrink-0">
+              {distance}
+            </AppText>
+          )}
         </View>
       </View>
     </Card>
