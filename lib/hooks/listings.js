@@ -1,5 +1,5 @@
 import { queryOptions, usePrefetchQuery, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import {
@@ -82,11 +82,12 @@ function useKindListings(listings, kinds) {
 function useRolloverRefetch(query, slot, now) {
   const getSlotEnd = (instant) => getSlotRange(getRequestedSlot(slot), instant).end;
   const slotEnd = getSlotEnd(now);
-  const refetchIfOutdated = useEffectEvent(() => {
-    const isOutdated = query.data && getSlotEnd(toServerTime(query.dataUpdatedAt)) < slotEnd;
-    if (isOutdated) query.refetch({ cancelRefetch: false });
-  });
-  useEffect(() => refetchIfOutdated(), [slotEnd]);
+  const isOutdated = Boolean(query.data) && getSlotEnd(toServerTime(query.dataUpdatedAt)) < slotEnd;
+  const { refetch } = query;
+
+  useEffect(() => {
+    if (isOutdated) refetch({ cancelRefetch: false });
+  }, [isOutdated, slotEnd, refetch]);
 }
 
 /** Returns the listings that are in slot by the corrected clock, sorted by startsAt. */
