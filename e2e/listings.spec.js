@@ -131,8 +131,11 @@ test("with 1,000 listings only rows near the screen are mounted, and a chip send
   );
 
   await page.getByRole("checkbox", { name: "Live music" }).click();
+  await expect(getListingCard(page, "Dune Frequency")).toBeHidden();
+  await page.getByRole("heading", { name: "Starting later" }).hover();
+  await page.mouse.wheel(0, 300);
 
-  await expect(getListingCard(page, "Night 1")).toBeAttached();
+  await expect(getListingCard(page, "Night 1")).toBeInViewport();
   expect(await cards.count()).toBeLessThan(40);
   expect(requestUrls).toEqual([]);
 });
