@@ -11,6 +11,8 @@ import ListingRowList from "./ListingRowList";
 import ListingSkeleton from "./ListingSkeleton";
 
 const SCROLLING_DRAW_DISTANCE = 250;
+// Keeps one row past the edge mounted, so that a screen reader can move on to it.
+const IDLE_DRAW_DISTANCE = 20;
 
 /**
  * A listing query in each of its states: loading, failed, empty, cached and current.
@@ -46,7 +48,9 @@ export default function ListingResults({
           now={now}
           onSeeAllLive={onSeeAllLive}
           refreshControl={refreshControl}
-          drawDistance={scrolledFilterKey === filterKey ? SCROLLING_DRAW_DISTANCE : 0}
+          drawDistance={
+            scrolledFilterKey === filterKey ? SCROLLING_DRAW_DISTANCE : IDLE_DRAW_DISTANCE
+          }
           onScroll={() => setScrolledFilterKey(filterKey)}
         />
       </>
