@@ -111,6 +111,7 @@ test("a member votes again after the creator removes their option", async ({
   await getButton(page, "Remove a night").click();
   await getVoteOption(page.getByRole("dialog"), "Brass on the Creek").click();
   await getButton(page, "Remove Brass on the Creek").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
   await expect(getVoteOption(memberPage, "Brass on the Creek")).toBeHidden();
   await getVoteOption(memberPage, "Rosé Hour").click();
 

@@ -120,6 +120,8 @@ test("a guest who is made a manager mid-session is asked for the second factor",
 }) => {
   await openApp("/profile", { signedInAs: LOGINS.secondGuest });
   await expect(page.getByText(LOGINS.secondGuest)).toBeVisible();
+  // A start-up request after the change would open the second factor before the tap below.
+  await page.waitForLoadState("networkidle");
   await queryDatabase(
     "SELECT link_manager(id, $1, 'office@example.com') FROM venues WHERE name = 'Ninth Dune'",
     [LOGINS.secondGuest],
@@ -140,6 +142,7 @@ test("a manager's revoked session resumes the editor after both factors", async 
   await openApp("/venue/event/new", { signedInAs: LOGINS.manager });
   await page.getByRole("textbox", { name: "Title" }).fill("Midnight Oud");
   await page.context().setOffline(true);
+  await page.waitForLoadState("networkidle");
   await queryDatabase("DELETE FROM sessions");
 
   await page.context().setOffline(false);
@@ -160,6 +163,7 @@ test("a revoked session leads to sign-in and back to the form, with its text", a
   await openApp("/", { signedInAs: LOGINS.secondGuest });
   await tapBookTable(page);
   await page.getByRole("textbox", { name: /^Note/ }).fill("Near the band, please");
+  await page.waitForLoadState("networkidle");
   await queryDatabase("DELETE FROM sessions");
 
   await page.getByRole("button", REQUEST_BUTTON).click();
